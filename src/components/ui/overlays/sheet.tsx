@@ -1,0 +1,158 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/lib/i18n';
+
+import { Text } from '../text';
+import { usePalette } from '../theme/theme';
+import { Overlay } from './overlay';
+import { useBackHandler } from './use-back-handler';
+
+export type SheetState = { isOpen: boolean; onClose: () => void };
+
+type SheetProps = SheetState & {
+  /** A fixed height, for search results. By default the sheet fits its content. */
+  isTall?: boolean;
+  /** False when the content has a vertical gesture of its own, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  /** Mounted only while the sheet shows, so its state resets on each opening. */
+  children: ReactNode;
+};
+
+type SheetHeaderProps = { title: string; action?: ReactNode };
+
+const ANIMATION = { duration: 220 };
+const TALL_SNAP_POINTS = ['92%'];
+const TOP_MARGIN = 12;
+
+const InsideSheetContext = createContext(false);
+
+export function useIsInsideSheet(): boolean {
+  return useContext(InsideSheetContext);
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetSurface({
+  isOpen,
+  onClose,
+  isTall,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  useBackHandler(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        animationConfigs={ANIMATION}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
+        keyboardBehavior={isTall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + TOP_MARGIN}
+        backdropComponent={Backdrop}
+        backgroundStyle={{
+          backgroundColor: palette.background,
+          borderRadius: 0,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+        }}
+        handleIndicatorStyle={{ backgroundColor: palette.border, width: 40 }}
+        onClose={onClose}
+      >
+        <InsideSheetContext value>{children}</InsideSheetContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen } = props;
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  // A layout effect runs before the content mounts, so it does not blur an autofocused input.
+  useLayoutEffect(() => {
+    if (!isMounted) return undefined;
+    Keyboard.dismiss();
+    if (isOpen) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen, isMounted]);
+
+  if (!isMounted) return null;
+  return (
+    <Overlay>
+      <SheetSurface {...props} />
+    </Overlay>
+  );
+}
+
+export function SheetHeader({ title, action }: SheetHeaderProps): ReactNode {
+  return (
+    <View className="flex-row items-center justify-between gap-3 py-1">
+      <Text variant="title" role="heading" numberOfLines={2} className="shrink">
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+export function SheetContent({
+  children,
+  ...header
+}: SheetHeaderProps & { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+        <SheetHeader {...header} />
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}

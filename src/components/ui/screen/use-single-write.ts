@@ -1,0 +1,13 @@
+import { useRef } from 'react';
+
+import { attemptWrite } from '../overlays/notice';
+
+/** Like `attemptWrite`, but ignores calls after a success, such as a tap on a closing screen. */
+export function useSingleWrite(): typeof attemptWrite {
+  const isWrittenRef = useRef(false);
+  return (writeChange) => {
+    if (isWrittenRef.current) return false;
+    isWrittenRef.current = attemptWrite(writeChange);
+    return isWrittenRef.current;
+  };
+}
