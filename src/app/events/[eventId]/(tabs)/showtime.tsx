@@ -1,0 +1,1 @@
+export { ShowtimeScreen as default } from '@/components/showtime/showtime-screen';

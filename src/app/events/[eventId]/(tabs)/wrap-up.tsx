@@ -1,0 +1,1 @@
+export { WrapUpScreen as default } from '@/components/wrap-up/results/wrap-up-screen';

@@ -1,0 +1,1 @@
+export { EventLayout as default } from '@/components/events/hub/event-layout';

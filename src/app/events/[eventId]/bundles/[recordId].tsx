@@ -1,0 +1,1 @@
+export { EditBundleScreen as default } from '@/components/showtime/bundles/bundle-form-screen';

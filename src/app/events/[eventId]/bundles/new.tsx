@@ -1,0 +1,1 @@
+export { NewBundleScreen as default } from '@/components/showtime/bundles/bundle-form-screen';

@@ -1,0 +1,1 @@
+export { EditContactScreen as default } from '@/components/plan/contacts/contact-form-screen';

@@ -1,0 +1,1 @@
+export { DocumentFormScreen as default } from '@/components/plan/documents/document-form-screen';

@@ -1,0 +1,1 @@
+export { EditExpenseScreen as default } from '@/components/showtime/expenses/expense-form-screen';

@@ -1,0 +1,1 @@
+export { ExpenseFormScreen as default } from '@/components/showtime/expenses/expense-form-screen';

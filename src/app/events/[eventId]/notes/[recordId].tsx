@@ -1,0 +1,1 @@
+export { EditNoteScreen as default } from '@/components/plan/notes/note-editor-screen';

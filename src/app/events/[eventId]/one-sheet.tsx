@@ -1,0 +1,1 @@
+export { OneSheetScreen as default } from '@/components/wrap-up/exports/one-sheet-screen';

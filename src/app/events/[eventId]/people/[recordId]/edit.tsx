@@ -1,0 +1,1 @@
+export { EditPersonScreen as default } from '@/components/showtime/people/person-form-screen';

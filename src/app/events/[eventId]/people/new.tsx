@@ -1,0 +1,1 @@
+export { PersonFormScreen as default } from '@/components/showtime/people/person-form-screen';

@@ -1,0 +1,1 @@
+export { EditProductScreen as default } from '@/components/showtime/products/product-form-screen';

@@ -1,0 +1,1 @@
+export { EditScheduleItemScreen as default } from '@/components/plan/schedule/schedule-form-screen';

@@ -1,0 +1,1 @@
+export { ScheduleFormScreen as default } from '@/components/plan/schedule/schedule-form-screen';

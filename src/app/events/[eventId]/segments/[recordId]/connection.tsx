@@ -1,0 +1,1 @@
+export { NewConnectionScreen as default } from '@/components/travel/forms/segment-form-screen';

@@ -1,0 +1,1 @@
+export { EditSegmentScreen as default } from '@/components/travel/forms/segment-form-screen';

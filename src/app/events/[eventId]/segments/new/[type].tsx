@@ -1,0 +1,1 @@
+export { NewSegmentScreen as default } from '@/components/travel/forms/segment-form-screen';

@@ -1,0 +1,1 @@
+export { CalendarExportScreen as default } from '@/components/settings/calendar/calendar-export-screen';
