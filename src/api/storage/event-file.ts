@@ -40,7 +40,12 @@ export function writeEventFile(
   const filePath = getEventFilePath(eventDirectory);
   promoteTemporaryFile(fileSystem, filePath);
   fileSystem.writeText(`${filePath}.tmp`, json);
-  fileSystem.moveFile(`${filePath}.tmp`, filePath);
+  try {
+    fileSystem.moveFile(`${filePath}.tmp`, filePath);
+  } catch (error) {
+    // Once the old file is deleted, the save has taken effect: the next load promotes the new one.
+    if (fileSystem.hasPath(filePath)) throw error;
+  }
 }
 
 function parseEventFile(text: string, eventId: string): EventData | UnreadableEvent {
