@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import './browser/text-input-state';
+import './browser/native-behavior';
 
 import { registerRootComponent } from 'expo';
 

@@ -67,7 +67,7 @@ function readBrowserLocale(): DeviceLocale {
 
 export async function createBrowserServices(): Promise<Services> {
   const fileSystem = await createBrowserFileSystem();
-  const calendar = createMemoryCalendar();
+  const calendar = createMemoryCalendar(() => isSimulated('denied'));
   return {
     ...createOutput(fileSystem),
     ...createPickers(fileSystem),

@@ -7,13 +7,19 @@ const CALENDARS = [
   { id: 'work', title: 'Work', accountName: 'studio@example.com', color: '#FBBF4A' },
 ];
 
-export function createMemoryCalendar(): MemoryCalendar {
+export function createMemoryCalendar(isDenied = (): boolean => false): MemoryCalendar {
   const entries: MemoryCalendar['entries'] = new Map();
   let createdCount = 0;
+
+  async function requirePermission<T>(result: T): Promise<T> {
+    if (isDenied()) throw new Error('E_MISSING_PERMISSIONS: calendar access is denied');
+    return result;
+  }
+
   return {
     entries,
-    listWritableCalendars: async () => CALENDARS,
-    findEntry: async (entryId) => entries.get(entryId),
+    listWritableCalendars: () => requirePermission(CALENDARS),
+    findEntry: (entryId) => requirePermission(entries.get(entryId)),
     async createEntry(calendarId, entry) {
       createdCount += 1;
       entries.set(String(createdCount), { ...entry, calendarId });

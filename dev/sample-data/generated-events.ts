@@ -24,10 +24,8 @@ const OPENING_DURATION_MS = 8 * 3_600_000;
 const METHODS = ['cash', 'card', 'card', 'cash', 'card', 'other', 'card'] as const;
 const CATEGORIES = ['Prints', 'Stickers', 'Pins', 'Charms', 'Zines'];
 
-/** A deterministic stand-in for a random index below `length`. */
-function hashIndex(seed: number, length: number): number {
-  return Math.floor(Math.abs(Math.sin(seed + 1)) * 1e6) % length;
-}
+/** A prime step, so that consecutive sales cycle through the whole catalog. */
+const PRODUCT_INDEX_STEP = 31;
 
 /** Spreads sales of one to three lines evenly over the event's opening hours. */
 export function generateSales(
@@ -42,7 +40,7 @@ export function generateSales(
     const dayPosition = (index * openingTimesMs.length) / saleCount;
     const atMs =
       (openingTimesMs[Math.floor(dayPosition)] ?? 0) + (dayPosition % 1) * OPENING_DURATION_MS;
-    const productIndex = hashIndex(index, products.length);
+    const productIndex = (index * PRODUCT_INDEX_STEP) % products.length;
     const lineCount = [1, 1, 2, 1, 3][index % 5] ?? 1;
     const lines = products
       .slice(productIndex, productIndex + lineCount)

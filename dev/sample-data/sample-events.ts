@@ -225,6 +225,10 @@ export function buildEdgeCaseEvents(nowMs: number): BackupEvent[] {
     terms: { guaranteeMinor: 99_999_900, salesTaxMilliPercent: 8875, openingCashMinor: 12_345_678 },
   };
   const products = [buildProduct({ name, priceMinor: 12_345_678, stock: 1200 }), ...data.products];
+  const largeCatalog = [
+    ...products,
+    ...Array.from({ length: 60 }, (_, index) => buildProduct({ name: `Design ${index + 1}` })),
+  ];
   const endedEvent = { ...event, id: 'ended', endDate: addDays(today, -1) };
   const expenses = [
     buildExpense({ date: today, amountMinor: 12_345_678, note: name, reimbursable: true }),
@@ -249,10 +253,31 @@ export function buildEdgeCaseEvents(nowMs: number): BackupEvent[] {
       })),
     }),
     buildEventData({
+      ...data,
       event: endedEvent,
-      products,
-      expenses,
-      sales: generateSales(endedEvent, products, 40),
+      products: largeCatalog,
+      expenses: Array.from({ length: 8 }, () =>
+        expenses.map(({ id: _id, ...fields }) => buildExpense(fields))
+      ).flat(),
+      sales: generateSales(endedEvent, largeCatalog, 400),
+      scheduleItems: Array.from({ length: 48 }, (_, index) =>
+        buildScheduleItem({
+          title: index % 5 === 0 ? name : 'Signing',
+          location: 'Hall 3',
+          start: getEventTime(event, index % 8, `1${Math.floor(index / 8)}:00`),
+        })
+      ),
+    }),
+    buildEventData({
+      event: {
+        id: 'blank',
+        name: 'Maple Anime Fest',
+        venueName: '',
+        venueAddress: '',
+        city: '',
+        startDate: addDays(today, 41),
+        endDate: addDays(today, 41),
+      },
     }),
   ];
 }

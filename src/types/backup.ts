@@ -27,5 +27,4 @@ export const manifestSchema = z.object({
 
 export type BackupEvent = z.infer<typeof backupEventSchema>;
 export type BackupData = z.infer<typeof backupDataSchema>;
-export type FileInfo = z.infer<typeof fileInfoSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -53,5 +53,4 @@ export const eventSchema = z
   .refine((event) => event.endDate >= event.startDate, 'endDate precedes startDate');
 
 export type Event = z.infer<typeof eventSchema>;
-export type EventRole = Event['role'];
 export type Terms = z.infer<typeof termsSchema>;

@@ -2,10 +2,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/api/app-provider';
-import { Card, LanyardBadge, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
+import {
+  Card,
+  LanyardBadge,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 import { t } from '@/lib/i18n';
 
-const TOPICS = ['data', 'network', 'credits'] as const;
+const TOPICS = ['data', 'network'] as const;
+const CREDITS = ['airports', 'timeZones', 'currencies', 'fonts', 'icons'] as const;
 
 export function AboutScreen(): ReactNode {
   const { appVersion } = useServices();
@@ -25,6 +36,16 @@ export function AboutScreen(): ReactNode {
             <Text color="muted-foreground">{t(`about.${topic}.text`)}</Text>
           </Card>
         ))}
+        <SectionHeader title={t('about.creditsTitle')} />
+        <RowGroup>
+          {CREDITS.map((credit) => (
+            <ListRow
+              key={credit}
+              title={t(`about.credits.${credit}.title`)}
+              subtitle={t(`about.credits.${credit}.text`)}
+            />
+          ))}
+        </RowGroup>
       </ScreenScrollView>
     </Screen>
   );

@@ -2,12 +2,13 @@
 import { z } from 'zod';
 
 import { t } from '@/lib/i18n';
-import { rescaleAmount } from '@/lib/money/arithmetic';
 import type { MoneyFormat } from '@/lib/money/format';
 import { parseAmount } from '@/lib/money/parse-amount';
 import { findSupportedTimeZone } from '@/lib/time/time-zones';
 
 type TextSchema<Output> = z.ZodType<Output, string>;
+
+const EXAMPLE_AMOUNT_MINOR = 1250;
 
 export function createRequiredTextSchema(message: string): TextSchema<string> {
   return z.string().trim().min(1, message);
@@ -30,7 +31,7 @@ export const optionalEmailSchema = allowBlank(
 
 /** Outputs minor units, zero included. */
 export function createAmountSchema(money: MoneyFormat): TextSchema<number> {
-  const example = money.formatInput(rescaleAmount(1250, 'USD', money.currency));
+  const example = money.formatInput(EXAMPLE_AMOUNT_MINOR);
   return z
     .string()
     .transform((text) => parseAmount(text, money.currency, money.locale))

@@ -7,7 +7,7 @@ export const MAX_AMOUNT_MINOR = 99_999_999_999;
 const MAX_TEXT_LENGTH = 40;
 
 /** Captures the text before the number, the number, and the text after it. */
-const AMOUNT_PATTERN = /^(\p{L}+\.|[^\d.,]*)([\d.,][\d.,\s'’]*)(\D*)$/u;
+const AMOUNT_PATTERN = /^(\p{L}+\.\s*|[^\d.,]*)([\d.,][\d.,\s'’]*)(\D*)$/u;
 
 /** A symbol with an optional country prefix (`$`, `CA$`), or a common abbreviation. Not cents. */
 const CURRENCY_MARKER_PATTERN =

@@ -16,7 +16,7 @@ import { buildExpenseTable, LABEL_AMOUNT_COLUMNS } from './tables';
 /** Returns the base64 content of an attachment, or undefined when its file is missing. */
 type AttachmentReader = (path: string) => string | undefined;
 
-export function listReimbursableExpenses({ data }: ReportSource): Expense[] {
+function listReimbursableExpenses({ data }: ReportSource): Expense[] {
   return sortBy(
     data.expenses.filter(({ reimbursable }) => reimbursable),
     ({ date }) => date

@@ -39,7 +39,7 @@ export function ScheduleRow({
     <Touchable
       label={label}
       onPress={() => openEventScreen(item.eventId, `schedule/${item.id}`)}
-      className="min-h-16 flex-row items-center gap-2 py-3"
+      className="min-h-16 flex-row items-center gap-2.5 py-3"
     >
       <View className="min-w-[74px] gap-px">
         <Text variant="caption-strong">{startTime}</Text>

@@ -38,7 +38,7 @@ function PhotoViewer({
   useBackHandler(true, onClose);
   return (
     <Overlay>
-      <View aria-modal style={StyleSheet.absoluteFill}>
+      <View style={StyleSheet.absoluteFill}>
         <Screen>
           <ScreenHeader title={title} navigation="close" onBack={onClose} />
           <ZoomableImage uri={uri} label={title} onError={onClose} />

@@ -91,10 +91,10 @@ export function FinancesSection(): ReactNode {
         totals={settlement}
         badge={<BreakEvenBadge dayTotals={dayTotals} expensesMinor={settlement.expensesMinor} />}
       />
+      <SettlementCards settlement={settlement} />
       <SalesChartCard dayTotals={dayTotals} />
       <ExpensesChartCard />
       <PaymentMethodsCard />
-      <SettlementCards settlement={settlement} />
       <RowGroup>
         <ListRow
           title={event.terms ? t('terms.edit') : t('terms.add')}

@@ -11,7 +11,7 @@ type ChartProps = { dayTotals: DayTotal[] };
 
 const CHART_HEIGHT = 116;
 const BAR_GAP = 12;
-const MAX_BAR_WIDTH = 88;
+const MAX_COLUMN_WIDTH = 110;
 const MIN_COLUMN_WIDTH = 52;
 const LABEL_CHARACTER_WIDTH = 8;
 
@@ -34,11 +34,10 @@ function DayBars({
     ...dayTotals.map(({ grossMinor }) => money.formatShortAmount(grossMinor).length)
   );
   const columnWidth = Math.max(
-    availableWidth / dayTotals.length,
+    Math.min(availableWidth / dayTotals.length, MAX_COLUMN_WIDTH),
     MIN_COLUMN_WIDTH,
     labelLength * LABEL_CHARACTER_WIDTH
   );
-  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth - BAR_GAP);
   const chartWidth = columnWidth * dayTotals.length;
 
   const bars = dayTotals.map(({ grossMinor }) => ({
@@ -54,27 +53,33 @@ function DayBars({
   }));
 
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      contentContainerClassName="grow justify-center"
+    >
       <View style={{ width: chartWidth }} className="overflow-hidden">
-        <BarChart
-          data={bars}
-          width={chartWidth}
-          height={CHART_HEIGHT}
-          maxValue={100 * HEADROOM_FACTOR}
-          barWidth={barWidth}
-          spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
-          endSpacing={0}
-          barBorderRadius={8}
-          yAxisLabelWidth={0}
-          xAxisLabelsHeight={0}
-          xAxisThickness={0}
-          yAxisThickness={0}
-          hideYAxisText
-          hideRules
-          disableScroll
-          disablePress
-        />
+        <View style={{ paddingLeft: BAR_GAP / 2 }}>
+          <BarChart
+            data={bars}
+            width={chartWidth}
+            height={CHART_HEIGHT}
+            maxValue={100 * HEADROOM_FACTOR}
+            barWidth={columnWidth - BAR_GAP}
+            spacing={BAR_GAP}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderRadius={8}
+            yAxisLabelWidth={0}
+            xAxisLabelsHeight={0}
+            xAxisThickness={0}
+            yAxisThickness={0}
+            hideYAxisText
+            hideRules
+            disableScroll
+            disablePress
+          />
+        </View>
         <View className="flex-row">
           {dayTotals.map(({ date }) => (
             <Text

@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import PackageIcon from 'lucide-react-native/icons/package';
 import SearchIcon from 'lucide-react-native/icons/search';
-import XIcon from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -73,9 +72,12 @@ function PadToolbar({ query, onQueryChange }: ToolbarProps): ReactNode {
             onChangeText={onQueryChange}
             className="flex-1"
           />
-          <IconButton
-            icon={XIcon}
-            label={t('pad.closeSearch')}
+          <Button
+            variant="text"
+            size="compact"
+            className="px-1.5"
+            label={t('common.done')}
+            accessibilityLabel={t('pad.closeSearch')}
             onPress={() => onQueryChange(undefined)}
           />
         </>

@@ -47,7 +47,7 @@ function RouteLine({
         {leg.originIata}
       </Text>
       <View className="flex-1 items-center">
-        <View className="flex-row items-center gap-2 px-1">
+        <View className="flex-row items-center gap-2 self-stretch px-1">
           <View className="h-px flex-1 bg-border" />
           <Icon icon={PlaneIcon} color="muted-foreground" size={16} />
           <View className="h-px flex-1 bg-border" />

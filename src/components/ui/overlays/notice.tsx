@@ -55,10 +55,10 @@ export function attemptWrite(writeChange: () => void): boolean {
 /** Fits between the header's buttons and lets touches through. */
 function SuccessNotice({ message }: Notice): ReactNode {
   return (
-    <View className="items-center px-[68px] pointer-events-none">
-      <View className="min-h-11 max-w-full flex-row items-center gap-2 rounded-2xl border border-primary/40 bg-surface px-4 py-2">
-        <Icon icon={CircleCheckIcon} color="primary" size={18} />
-        <Text variant="caption-strong" className="shrink">
+    <View className="px-[66px] pointer-events-none">
+      <View className="min-h-14 flex-row items-center gap-2.5 rounded-2xl border border-primary/40 bg-surface px-4 py-2">
+        <Icon icon={CircleCheckIcon} color="primary" />
+        <Text variant="body-strong" className="shrink">
           {message}
         </Text>
       </View>
@@ -91,7 +91,7 @@ export function NoticeHost(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <FlashMessage
-      position={{ top: insets.top + 12 }}
+      position={{ top: insets.top + 6 }}
       animated={!isMotionReduced}
       MessageComponent={NoticeCard}
     />

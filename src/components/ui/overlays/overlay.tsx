@@ -1,24 +1,52 @@
 import { Portal, PortalHost } from '@rn-primitives/portal';
-import { createContext, Fragment, type ReactNode, useContext, useId } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  Fragment,
+  type ReactNode,
+  type SetStateAction,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+} from 'react';
+import { View } from 'react-native';
 
-const HostNameContext = createContext<string | undefined>(undefined);
+type Host = { hostName: string; setOverlayCount: Dispatch<SetStateAction<number>> };
 
-/** Renders overlays above `children`. An overlay reads the contexts of its nearest host. */
+const HostContext = createContext<Host | undefined>(undefined);
+
+/**
+ * Renders overlays above `children`, and hides `children` from screen readers meanwhile.
+ * An overlay reads the contexts of its nearest host.
+ */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hostName = useId();
+  const [overlayCount, setOverlayCount] = useState(0);
+  const host = useMemo(() => ({ hostName, setOverlayCount }), [hostName]);
   return (
-    <HostNameContext value={hostName}>
-      {children}
+    <HostContext value={host}>
+      <View aria-hidden={overlayCount > 0} collapsable={false} className="flex-1">
+        {children}
+      </View>
       <PortalHost name={hostName} />
-    </HostNameContext>
+    </HostContext>
   );
 }
 
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
   const name = useId();
-  const hostName = useContext(HostNameContext);
+  const host = useContext(HostContext);
+  if (!host) throw new Error('Overlay requires an OverlayHost ancestor');
+
+  useEffect(() => {
+    host.setOverlayCount((count) => count + 1);
+    return () => host.setOverlayCount((count) => count - 1);
+  }, [host]);
+
   return (
-    <Portal name={name} hostName={hostName}>
+    <Portal name={name} hostName={host.hostName}>
       <Fragment key={name}>{children}</Fragment>
     </Portal>
   );

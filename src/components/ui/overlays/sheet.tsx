@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import XIcon from 'lucide-react-native/icons/x';
 import {
   createContext,
   type ReactNode,
@@ -17,9 +18,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
 
+import { IconButton } from '../button';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
-import { Overlay } from './overlay';
+import { Overlay, OverlayHost } from './overlay';
 import { useBackHandler } from './use-back-handler';
 
 export type SheetState = { isOpen: boolean; onClose: () => void };
@@ -39,10 +41,10 @@ const ANIMATION = { duration: 220 };
 const TALL_SNAP_POINTS = ['92%'];
 const TOP_MARGIN = 12;
 
-const InsideSheetContext = createContext(false);
+const SheetContext = createContext<SheetState | undefined>(undefined);
 
 export function useIsInsideSheet(): boolean {
-  return useContext(InsideSheetContext);
+  return useContext(SheetContext) !== undefined;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -77,34 +79,35 @@ function SheetSurface({
 
   return (
     <View
-      aria-modal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        animationConfigs={ANIMATION}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-        enableDynamicSizing={!isTall}
-        enablePanDownToClose
-        enableContentPanningGesture={isContentDraggable}
-        keyboardBehavior={isTall ? 'extend' : 'interactive'}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + TOP_MARGIN}
-        backdropComponent={Backdrop}
-        backgroundStyle={{
-          backgroundColor: palette.background,
-          borderRadius: 0,
-          borderTopLeftRadius: 24,
-          borderTopRightRadius: 24,
-        }}
-        handleIndicatorStyle={{ backgroundColor: palette.border, width: 40 }}
-        onClose={onClose}
-      >
-        <InsideSheetContext value>{children}</InsideSheetContext>
-      </BottomSheet>
+      <OverlayHost>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          animationConfigs={ANIMATION}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
+          keyboardBehavior={isTall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + TOP_MARGIN}
+          backdropComponent={Backdrop}
+          backgroundStyle={{
+            backgroundColor: palette.background,
+            borderRadius: 0,
+            borderTopLeftRadius: 24,
+            borderTopRightRadius: 24,
+          }}
+          handleIndicatorStyle={{ backgroundColor: palette.border, width: 40 }}
+          onClose={onClose}
+        >
+          <SheetContext value={{ isOpen, onClose }}>{children}</SheetContext>
+        </BottomSheet>
+      </OverlayHost>
     </View>
   );
 }
@@ -132,12 +135,14 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 export function SheetHeader({ title, action }: SheetHeaderProps): ReactNode {
+  const sheet = useContext(SheetContext);
   return (
-    <View className="flex-row items-center justify-between gap-3 py-1">
-      <Text variant="title" role="heading" numberOfLines={2} className="shrink">
+    <View className="flex-row items-center gap-4">
+      <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {action}
+      {sheet && <IconButton icon={XIcon} label={t('common.close')} onPress={sheet.onClose} />}
     </View>
   );
 }

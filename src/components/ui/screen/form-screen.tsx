@@ -40,7 +40,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
   props: FormScreenProps<Values, Output>
 ): ReactNode {
   const { form, confirmSave, onSave, deletion, onAddAnother, onFinish = navigateBack } = props;
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const insets = useSafeAreaInsets();
   const runDeletion = useDeletion();
   const isFinishedRef = useRef(false);
@@ -87,7 +87,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
           <View className="flex-1 gap-2">
-            {Object.keys(errors).length > 0 && (
+            {isSubmitted && Object.keys(errors).length > 0 && (
               <Text variant="caption" color="error" className="text-center">
                 {t('common.validation.summary')}
               </Text>

@@ -80,9 +80,9 @@ export function WrapUpScreen(): ReactNode {
             className="min-w-14"
           />
         </TotalsCard>
+        <SettlementCards settlement={settlement} />
         <BestSellersCard />
         <HighlightsCard totals={settlement} />
-        <SettlementCards settlement={settlement} />
         <SectionHeader title={t('results.exports')} />
         <RowGroup>
           {EXPORTS.map(({ screenPath, title, subtitle, ...iconStyle }) => (

@@ -11,7 +11,7 @@ const HEADER_PATTERNS = {
   name: [
     /^(item|product) (name|title)$/,
     /^(name|title|items?|products?)$/,
-    /^(artikel|produkt|produit|article|nom|producto|nombre|description)$/,
+    /^(artikel|produkt|produit|article|nom|producto|nombre)$/,
   ],
   price: [
     /^(variant )?price$/,

@@ -46,15 +46,15 @@ export type ParsedCatalog = {
 
 const MAX_PRODUCT_COUNT = 5000;
 const UNTRACKED_STOCK_PATTERN = /^(|[-–—∞]|n\/?a|null|unlimited)$/i;
+const NEGATIVE_COUNT_PATTERN = /^([-−]\d[\d.,]*|\d[\d.,]*-|\(\d[\d.,]*\))$/;
+const COUNT_PATTERN = /^\+?([1-9]\d{0,2}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
 
 /** Returns undefined for untracked stock and null for invalid text. A negative count is zero. */
 function parseStock(text: string): number | undefined | null {
   if (UNTRACKED_STOCK_PATTERN.test(text)) return undefined;
-  const [, sign, digits] =
-    /^([-−+]?)([1-9]\d{0,2}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/.exec(text.normalize('NFKC')) ??
-    [];
+  if (NEGATIVE_COUNT_PATTERN.test(text)) return 0;
+  const [, digits] = COUNT_PATTERN.exec(text.normalize('NFKC')) ?? [];
   if (digits === undefined) return null;
-  if (sign === '-' || sign === '−') return 0;
   const count = Number(digits.replace(/\D/g, ''));
   return count <= MAX_STOCK ? count : null;
 }
