@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',
   '@rn-primitives',
@@ -22,7 +23,10 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/native-modules.ts',
+      '<rootDir>/test/setup/console.ts',
+    ],
     transform: {
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
       '\\.mjs$': 'babel-jest',
@@ -34,7 +38,8 @@ function createPlatformProject(platform) {
     ],
     moduleNameMapper: {
       ...PATH_ALIASES,
-      // Metro resolves the source; the CommonJS build crashes on re-render.
+      // Metro resolves the source of these packages; their CommonJS builds break worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     },
   };
