@@ -46,6 +46,8 @@ export function getControl(name) {
 export async function pressControls(...names) {
   for (const name of names) {
     fireEvent.press(getControl(name));
+    // An asynchronous handler renders first, and only then starts its transition.
+    await advanceTime(0);
     await advanceTime();
   }
 }
