@@ -43,3 +43,12 @@ export function joinLabel(parts: readonly (string | undefined | false)[]): strin
 export function toNameKey(name: string): string {
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
+
+/** Maps full-width, Arabic-Indic and Persian keypad input to ASCII. */
+export function normalizeDigits(text: string): string {
+  // Both digit ranges start at a multiple of 16, so the remainder is the digit's value.
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.');
+}

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/money/format';
 import { parseAmount } from '@/lib/money/parse-amount';
+import { normalizeDigits } from '@/lib/text';
 import { findSupportedTimeZone } from '@/lib/time/time-zones';
 
 type TextSchema<Output> = z.ZodType<Output, string>;
@@ -42,7 +43,7 @@ export function createIntegerSchema(min: number, max: number): TextSchema<number
   const message = t('common.validation.integer', { min, max });
   return z
     .string()
-    .normalize('NFKC')
+    .overwrite(normalizeDigits)
     .trim()
     .regex(/^\d+$/, message)
     .transform(Number)

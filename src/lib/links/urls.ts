@@ -1,19 +1,19 @@
+import { normalizeDigits } from '@/lib/text';
 import type { Links } from '@/types/services/system';
 
 /** Coordinates take precedence over the address. */
 export type Destination = { address?: string; lat?: number; lng?: number };
 
-const EXTENSION_PATTERN = /(?:ext\.?|extension|x)\s*(\d+)\s*$/i;
+/** Captures the first number and its extension. A slash continues a number only after an area code. */
+const PHONE_PATTERN =
+  /(\+?\(?\d(?:[\d\s]{1,7}\/)?(?:[\d\s.)–-]|\(\d+\))*)(?:,?\s*(?:ext\w*\.?|[x#;])\s*(\d+))?/i;
 
-/** Removes formatting. A comma makes the dialer pause before an extension. */
+/** Removes formatting and remarks. A comma makes the dialer pause before an extension. */
 export function buildPhoneUrl(phone: string): string {
-  const dialString = phone
-    .normalize('NFKC')
-    // In "+44 (0)20", the trunk prefix is not dialed after the country code.
-    .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
-    .replace(EXTENSION_PATTERN, ',$1')
-    .replace(/[^\d+,]/g, '');
-  return `tel:${dialString}`;
+  const [, number = '', extension] = PHONE_PATTERN.exec(normalizeDigits(phone)) ?? [];
+  // In "+44 (0)20", the trunk prefix is not dialed after the country code.
+  const digits = number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  return extension === undefined ? `tel:${digits}` : `tel:${digits},${extension}`;
 }
 
 export function buildEmailUrl(email: string): string {

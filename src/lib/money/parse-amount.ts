@@ -1,4 +1,7 @@
+import { normalizeDigits } from '@/lib/text';
+
 import { getCurrencyDigitCount } from './currencies';
+import { isCurrencyMarker, isOtherCurrencyMarker } from './currency-markers';
 import { getDecimalSeparator } from './format';
 
 /** Keeps sums of qty × unitMinor far below Number.MAX_SAFE_INTEGER. */
@@ -9,31 +12,21 @@ const MAX_TEXT_LENGTH = 40;
 /** Captures the text before the number, the number, and the text after it. */
 const AMOUNT_PATTERN = /^(\p{L}+\.\s*|[^\d.,]*)([\d.,][\d.,\s'’]*)(\D*)$/u;
 
-/** A symbol with an optional country prefix (`$`, `CA$`), or a common abbreviation. Not cents. */
-const CURRENCY_MARKER_PATTERN =
-  /^([a-z]{0,3}(?!¢)\p{Sc}|(kr|fr|rs|rp|rm|ft|lei|zł|kč|r)\.?|[円元원])$/iu;
+/** `1,250,000` or `1 250`: groups of three with one repeated separator. */
+const THOUSANDS_GROUPING_PATTERN = /^[1-9]\d{0,2}([.,\s'’])\d{3}(\1\d{3})*$/;
 
-/** Groups of three, or the Indian grouping of two, with one consistent separator. */
-const GROUPED_INTEGER_PATTERN = /^[1-9](\d{0,2}([.,\s'’])\d{3}(\2\d{3})*|\d?(,\d{2})+,\d{3})$/;
+/** `12,50,000` */
+const INDIAN_GROUPING_PATTERN = /^[1-9]\d?(,\d{2})+,\d{3}$/;
 
-/** Maps full-width, Arabic-Indic and Persian keypad input to ASCII. */
-function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066b', '.');
-}
-
-function isCurrencyMarker(text: string, currency: string): boolean {
-  const marker = text.trim();
-  return marker === '' || marker.toUpperCase() === currency || CURRENCY_MARKER_PATTERN.test(marker);
+function isGroupedInteger(text: string): boolean {
+  return THOUSANDS_GROUPING_PATTERN.test(text) || INDIAN_GROUPING_PATTERN.test(text);
 }
 
 /** Returns the index of the decimal separator in `numberText`, or its length when there is none. */
 function findDecimalIndex(numberText: string, digitCount: number, locale: string): number {
   const index = Math.max(numberText.lastIndexOf('.'), numberText.lastIndexOf(','));
   if (index === -1) return numberText.length;
-  if (!GROUPED_INTEGER_PATTERN.test(numberText)) return index;
+  if (!isGroupedInteger(numberText)) return index;
 
   // "1,250" is both a grouped integer and a decimal. Only here does the locale decide.
   const separator = numberText.charAt(index);
@@ -59,14 +52,18 @@ export function parseAmount(text: string, currency: string, locale: string): num
   const [, prefix = '', body = '', suffix = ''] =
     AMOUNT_PATTERN.exec(normalizeDigits(trimmedText)) ?? [];
   if (!/\d/.test(body)) return null;
-  if (!isCurrencyMarker(prefix, currency) || !isCurrencyMarker(suffix, currency)) return null;
+  const markers = [prefix.trim(), suffix.trim()].filter(Boolean);
+  if (
+    !markers.every((marker) => isCurrencyMarker(marker) && !isOtherCurrencyMarker(marker, currency))
+  )
+    return null;
 
   const numberText = body.trim();
   const digitCount = getCurrencyDigitCount(currency);
   const decimalIndex = findDecimalIndex(numberText, digitCount, locale);
   const integerText = numberText.slice(0, decimalIndex);
   const decimalSeparator = numberText[decimalIndex];
-  if (!/^\d*$/.test(integerText) && !GROUPED_INTEGER_PATTERN.test(integerText)) return null;
+  if (!/^\d*$/.test(integerText) && !isGroupedInteger(integerText)) return null;
   if (decimalSeparator !== undefined && integerText.includes(decimalSeparator)) return null;
 
   const fractionDigits = parseFraction(numberText.slice(decimalIndex + 1), digitCount);

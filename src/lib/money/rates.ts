@@ -1,3 +1,5 @@
+import { normalizeDigits } from '@/lib/text';
+
 import { divideHalfUp } from './arithmetic';
 import { getDecimalSeparator } from './format';
 
@@ -7,7 +9,7 @@ export const FULL_RATE_MILLI_PERCENT = 100 * MILLI_PERCENT_PER_PERCENT;
 /** `8.875` and `8,875 %` return 8875. Returns null outside 0 to 100, or past three decimals. */
 export function parseRate(text: string): number | null {
   const [, integerDigits = '', fractionDigits = ''] =
-    /^(\d{0,3})(?:[.,](\d{0,3}))?\s*%?$/.exec(text.trim()) ?? [];
+    /^(\d{0,3})(?:[.,](\d{0,3}))?\s*%?$/.exec(normalizeDigits(text).trim()) ?? [];
   if (integerDigits === '' && fractionDigits === '') return null;
   const milliPercent = Number(integerDigits + fractionDigits.padEnd(3, '0'));
   return milliPercent <= FULL_RATE_MILLI_PERCENT ? milliPercent : null;

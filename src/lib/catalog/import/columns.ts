@@ -15,11 +15,13 @@ const HEADER_PATTERNS = {
   ],
   price: [
     /^(variant )?price$/,
-    /^((unit|retail|selling|regular|sale|con) price|price (each|per unit|[a-z]{3}))$/,
-    /^(preis|prix|precio)$/,
+    /^((unit|retail|selling|regular|con) price|price (each|per unit|[a-z]{3}))$/,
+    /^(sale price|preis|prix|precio)$/,
   ],
   stock: [
-    /^(stock|in stock|stock count|qty|quantity|inventory|on hand|count|variant inventory qty|inventory quantity)$/,
+    /^(stock|stock count|variant inventory qty|inventory quantity)$/,
+    /^(qty|quantity|inventory|on hand|count)$/,
+    /^in stock$/,
     /^current quantity\b/,
     /^(bestand|menge|anzahl|quantite|cantidad)$/,
   ],
@@ -42,10 +44,14 @@ const HEADER_PATTERNS = {
   etsyCurrency: [/^currency code$/],
 };
 
+/** "Price (wholesale)" is no list price, "Qty (sold)" no stock, and "In stock?" no count. */
+const EXCLUDED_HEADER_PATTERN = /\b(cost|sold|wholesale)\b|\?/i;
+
 export type CatalogField = keyof typeof HEADER_PATTERNS;
 
 /** ` Price (EUR)` becomes `price`, and `CURRENCY_CODE` becomes `currency code`. */
 function normalizeHeader(header: string): string {
+  if (EXCLUDED_HEADER_PATTERN.test(header)) return '';
   return normalizeSearchText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[([].*/s, '')
     .replace(/[^a-z0-9]+/g, ' ')

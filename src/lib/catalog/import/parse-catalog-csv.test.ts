@@ -111,6 +111,7 @@ it.each([
   ['Name,Price (EUR)\nPin,5', 'EUR'],
   ['Name,Price,Currency\nPin,5,CAD', 'CAD'],
   ['Name,Price\nPin,£5', '£'],
+  ['Name,Price\nPin,CA$5', 'CA$'],
   ['Name,Price\nPin,$5', undefined],
 ])('finds the other currency of %j', (text, expected) => {
   expect(parseText(text).otherCurrency).toBe(expected);
@@ -137,4 +138,21 @@ describe('the product limit', () => {
       expect.objectContaining({ code: 'too_many_products' })
     );
   });
+});
+
+it.each([
+  ['a wider row further down', 'Artwork,Charge,\nPin,12.50,\nPrint,20,reorder'],
+  ['semicolons and decimal commas', 'Pin;12,50\nPrint;20,00'],
+])('reads every row of a file with no recognized header and %s', (_description, text) => {
+  expect(listProducts(text, { columns: { name: 0, price: 1 } })).toEqual([
+    ['Pin', 1250, undefined],
+    ['Print', 2000, undefined],
+  ]);
+});
+
+it.each([
+  'Name,Sale price,Regular price,In stock?,Stock',
+  'Name,Price (wholesale),Price (retail),Qty (sold),Qty',
+])('takes the list price and the stock count from the columns %s', (header) => {
+  expect(listProducts(`${header}\nPin,4,9,1,8`)).toEqual([['Pin', 900, 8]]);
 });

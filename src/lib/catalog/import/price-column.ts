@@ -1,27 +1,12 @@
-import { CURRENCIES } from '@/lib/money/currencies';
+import { isOtherCurrencyMarker } from '@/lib/money/currency-markers';
 
-/** The currencies that each symbol can stand for. */
-const SYMBOL_PATTERNS: Readonly<Record<string, RegExp>> = {
-  $: /^(..D|MXN|ARS|CLP|COP|BRL|UYU)$/,
-  '€': /^EUR$/,
-  '£': /^GBP$/,
-  '¥': /^(JPY|CNY)$/,
-  '₩': /^KRW$/,
-  '₹': /^INR$/,
-};
-
-const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
+const MARKER_PATTERN = /[\p{L}\p{Sc}]+/gu;
 
 /** Returns the first code or symbol in `texts` that cannot mean `currency`. */
 export function findOtherCurrency(texts: readonly string[], currency: string): string | undefined {
-  const markers = texts
-    .join(' ')
-    .toUpperCase()
-    .match(/\b[A-Z]{3}\b|[$€£¥₩₹]/g);
-  return [...new Set(markers)].find((marker) => {
-    const pattern = SYMBOL_PATTERNS[marker];
-    return pattern ? !pattern.test(currency) : CURRENCY_CODES.has(marker) && marker !== currency;
-  });
+  return [...new Set(texts.join(' ').match(MARKER_PATTERN))].find((marker) =>
+    isOtherCurrencyMarker(marker, currency)
+  );
 }
 
 /** A price like "12,50" shows the file's decimal separator, which then decides how "1.250" reads. */

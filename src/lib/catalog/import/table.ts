@@ -9,60 +9,94 @@ import { CatalogImportError } from './error';
 export type TableRow = { rowNumber: number; cells: string[] };
 export type Table = { headers: string[]; rows: TableRow[] };
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_ROW_COUNT = 30;
-const HEADER_SEARCH_LENGTH = 100_000;
-const NUMERIC_CELL_PATTERN = /^[^\p{L}]*\d[^\p{L}]*$/u;
+type Layout = { delimiter: string; firstRowIndex: number };
 
-/** A recognized header name outweighs any number of columns; columns break ties. */
-function scoreHeader(cells: readonly string[]): number {
-  const matchCount = Object.values(matchProductColumns(cells)).filter(
-    (index) => index !== undefined
-  ).length;
-  const filledCount = cells.filter((cell) => cell.trim() !== '').length;
-  return filledCount < 2 ? 0 : matchCount + filledCount / (filledCount + 1);
+/** The comma is last so that it loses a tie: it also occurs in prices and names. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_ROW_COUNT = 30;
+const SAMPLE_LENGTH = 100_000;
+
+/** Leaves room for the image and archived rows of a catalog at the product limit. */
+const MAX_ROW_COUNT = 50_000;
+
+function hasRequiredHeaders(cells: readonly string[]): boolean {
+  const { name, price } = matchProductColumns(cells);
+  return name !== undefined && price !== undefined;
 }
 
-/** Title rows and decimal commas mislead papaparse's own guess, so the best header decides. */
-function findHeader(text: string): { delimiter: string; rowIndex: number } {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
+function hasMultipleValues(cells: readonly string[]): boolean {
+  return cells.filter((cell) => cell.trim() !== '').length > 1;
+}
+
+/**
+ * Title rows and decimal commas mislead papaparse's own delimiter detection. A recognized header
+ * decides; without one, the delimiter that splits the most rows does.
+ */
+function findLayout(text: string): Layout {
+  const samples = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    rows: Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
       delimiter,
-      preview: HEADER_SEARCH_ROW_COUNT,
-    }).data.map((cells, rowIndex) => ({ delimiter, rowIndex, score: scoreHeader(cells) }))
+      preview: SAMPLE_ROW_COUNT,
+    }).data,
+  }));
+  const rankedSamples = sortBy(samples, ({ rows }) => -rows.filter(hasMultipleValues).length);
+  const layouts = [hasRequiredHeaders, hasMultipleValues].flatMap((isFirstRow) =>
+    rankedSamples.map(({ delimiter, rows }) => ({
+      delimiter,
+      firstRowIndex: rows.findIndex(isFirstRow),
+    }))
   );
-  const [best] = sortBy(
-    sortBy(candidates, ({ rowIndex }) => rowIndex),
-    ({ score }) => -score
+  return (
+    layouts.find(({ firstRowIndex }) => firstRowIndex !== -1) ?? {
+      delimiter: ',',
+      firstRowIndex: 0,
+    }
   );
-  return best ?? { delimiter: ',', rowIndex: 0 };
+}
+
+/** Parses row by row, so that blank rows take no memory and the row limit applies early. */
+function parseNonBlankRows(text: string, { delimiter, firstRowIndex }: Layout): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors: [error] }) {
+      rowNumber += 1;
+      if (error)
+        throw new CatalogImportError(
+          'malformed_quotes',
+          `${error.code} at rowNumber ${rowNumber}`,
+          rowNumber
+        );
+      const cells = data.map((cell) => cell.trim());
+      if (rowNumber > firstRowIndex && cells.some(Boolean)) rows.push({ rowNumber, cells });
+      if (rows.length > MAX_ROW_COUNT) {
+        throw new CatalogImportError(
+          'too_many_products',
+          `Row count exceeds MAX_ROW_COUNT ${MAX_ROW_COUNT}`
+        );
+      }
+    },
+  });
+  return rows;
+}
+
+/** Excel can save a million empty rows after the data. */
+function trimTrailingBlankRows(text: string): string {
+  let contentLength = text.length;
+  while (contentLength > 0 && ',;\t\n'.includes(text.charAt(contentLength - 1))) contentLength -= 1;
+  return text.slice(0, contentLength);
 }
 
 /** Returns the non-blank rows below the header. A file without a header gets empty header names. */
 export function parseTable(csvText: string): Table {
-  const text = csvText.replace(/\r\n?/g, '\n');
-  const { delimiter, rowIndex } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    transform: (cell) => cell.trim(),
-  });
-
-  const [error] = errors;
-  if (error) {
-    const rowNumber = (error.row ?? 0) + 1;
-    throw new CatalogImportError(
-      'malformed_quotes',
-      `${error.code} at rowNumber ${rowNumber}`,
-      rowNumber
-    );
-  }
-
-  const firstRow = data[rowIndex] ?? [];
+  const text = trimTrailingBlankRows(csvText.replace(/\r\n?/g, '\n'));
+  const rows = parseNonBlankRows(text, findLayout(text));
+  const firstCells = rows[0]?.cells ?? [];
   const hasHeader =
-    scoreHeader(firstRow) >= 1 || !firstRow.some((cell) => NUMERIC_CELL_PATTERN.test(cell));
-  const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .slice(hasHeader ? rowIndex + 1 : rowIndex)
-    .filter(({ cells }) => cells.some(Boolean));
-  return { headers: hasHeader ? firstRow : firstRow.map(() => ''), rows };
+    hasRequiredHeaders(firstCells) || !firstCells.some((cell) => /^\D{0,4}\d/.test(cell));
+  return hasHeader
+    ? { headers: firstCells, rows: rows.slice(1) }
+    : { headers: firstCells.map(() => ''), rows };
 }
