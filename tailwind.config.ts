@@ -12,6 +12,7 @@ export default {
   darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
+    screens: { narrow: { max: '359px' } },
     // One family per weight: Android replaces a runtime-loaded font when fontWeight is set.
     fontFamily: {
       body: ['Inter_400Regular'],

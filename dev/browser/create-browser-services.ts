@@ -5,8 +5,9 @@ import type { AppLifecycle, DeviceLocale } from '@/types/services/system';
 
 import { version } from '../../package.json';
 import { conditionsStore, isSimulated } from '../conditions';
+import { createInertServices } from '../fakes/inert-services';
 import { createMemoryCalendar } from '../fakes/memory-calendar';
-import { createFixedLocation, findPlaces } from '../fakes/places';
+import { findPlaces } from '../fakes/places';
 import { createBrowserFileSystem } from './file-system';
 import { createOutput } from './output';
 import { createPickers } from './pickers';
@@ -69,6 +70,7 @@ export async function createBrowserServices(): Promise<Services> {
   const fileSystem = await createBrowserFileSystem();
   const calendar = createMemoryCalendar(() => isSimulated('denied'));
   return {
+    ...createInertServices(Date.now()),
     ...createOutput(fileSystem),
     ...createPickers(fileSystem),
     appLifecycle,
@@ -90,11 +92,8 @@ export async function createBrowserServices(): Promise<Services> {
     createId: () => crypto.getRandomValues(new Uint32Array(3)).join('-'),
     dateTimePicker: { presentation: 'inline', Picker: DateTimeInput },
     fileSystem,
-    haptics: { playSelection: () => undefined, playSuccess: () => undefined },
-    keepAwake: { acquireLock: () => () => undefined },
     links: { mapsScheme: 'maps', openUrl: async (url) => alert(`A phone would open ${url}`) },
     locale: readBrowserLocale(),
-    location: createFixedLocation(),
     MapView: SchematicMap,
     PdfViewer: PdfFrame,
     permissions: createPermissions(),

@@ -35,5 +35,6 @@ export function createInertServices(nowMs: number): Omit<Services, 'fileSystem' 
     printing: { printHtml: resolveEmpty, writePdf: resolveEmpty },
     settingsStorage: { readSettings: async () => null, writeSettings: resolveEmpty },
     sharing: { shareFile: resolveEmpty, shareText: resolveEmpty },
+    systemAppearance: { applyAppearance: ignoreCall },
   };
 }

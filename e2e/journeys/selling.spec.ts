@@ -50,3 +50,12 @@ test('moves neither the tiles nor the payment buttons during a sale', async ({ a
     expect(await measureControls()).toEqual(expectedBoxes);
   }
 });
+
+test('passes no double tap on a dialog to the tile below it', async ({ app, page }) => {
+  await app.openPath('/events/harbor/showtime');
+  await app.pressControls(/^Koi/, 'Cash');
+
+  await app.getControl('Cancel').dblclick();
+
+  await expect(page.getByText('1 item', { exact: true })).toBeVisible();
+});

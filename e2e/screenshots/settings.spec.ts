@@ -38,7 +38,7 @@ test('calendar export', async ({ app }) => {
   await app.pressControls('Allow calendar access');
   await app.captureScreen('settings-calendar-none');
   await app.openPath('/settings/calendar');
-  await app.pressControls('Allow calendar access', /^Add to calendar/);
+  await app.pressControls('Allow calendar access', /^Calendar,/);
   await app.captureScreen('settings-calendar-picker');
   await app.pressControls(/^Work/, /^Load-in/, /^Making/, 'Export 2 entries');
   await app.captureScreen('settings-calendar-result');

@@ -2,9 +2,9 @@ import { test } from '../support/fixtures';
 
 test('timeline', async ({ app }) => {
   await app.openPath('/events/harbor/travel');
+  await app.captureScreen('travel-timeline-current');
+  await app.scrollToText('AUS');
   await app.captureScreen('travel-timeline');
-  await app.scrollToText('Train');
-  await app.captureScreen('travel-timeline-end');
   await app.openPath('/events/kanto/travel');
   await app.pressControls('Directions');
   await app.captureScreen('travel-directions');

@@ -24,6 +24,7 @@ import {
   links,
   readDeviceLocale,
   settingsStorage,
+  systemAppearance,
 } from './system';
 
 export function createDeviceServices(): Services {
@@ -52,5 +53,6 @@ export function createDeviceServices(): Services {
     printing,
     settingsStorage,
     sharing,
+    systemAppearance,
   };
 }

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import * as ExpoHaptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 
 import type {
   AppLifecycle,
@@ -14,6 +14,7 @@ import type {
   KeepAwake,
   Links,
   SettingsStorage,
+  SystemAppearance,
 } from '@/types/services/system';
 
 const SETTINGS_KEY = 'settings';
@@ -76,4 +77,9 @@ export const keepAwake: KeepAwake = {
     ignoreFailure(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
     return () => ignoreFailure(deactivateKeepAwake(KEEP_AWAKE_TAG));
   },
+};
+
+export const systemAppearance: SystemAppearance = {
+  applyAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -18,11 +18,8 @@ const records = {
 };
 
 async function saveBackup(services) {
-  await pressControls('Settings', 'Back up now', 'Save to a folder');
-  return readFileBytes(
-    services.fileSystem,
-    services.directoryExport.saveFile.mock.lastCall[0].path
-  );
+  await pressControls('Settings', 'Back up now', 'Share the file', 'Yes, it’s saved');
+  return readFileBytes(services.fileSystem, services.sharing.shareFile.mock.lastCall[0].path);
 }
 
 it('check 9: the CSV has a header and one row for each sale and expense', async () => {

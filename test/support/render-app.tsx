@@ -7,8 +7,8 @@ import { createAppContext } from '@/api/store';
 import { createServicesWith } from './app';
 import { createTestServices, getLastProps } from './services';
 
-/** Longer than a sheet's transition, and shorter than the search debounce. */
-const SETTLE_MS = 300;
+/** Longer than the time for which a closed overlay stays mounted. */
+const SETTLE_MS = 450;
 const CONTROL_ROLE = /^(button|tab|radio|checkbox|switch|link)$/;
 
 const Picker = jest.fn(() => null);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createInertServices } from '@dev/fakes/inert-services';
 import { createMemoryCalendar } from '@dev/fakes/memory-calendar';
 import { createMemoryFileSystem } from '@dev/fakes/memory-file-system';
-import { createFixedLocation, findPlaces } from '@dev/fakes/places';
+import { findPlaces } from '@dev/fakes/places';
 
 /** 1:15 PM in Seattle on the second day of the default event. */
 const NOW_MS = Date.parse('2027-03-06T21:15:00Z');
@@ -67,10 +68,10 @@ export function createTestServices() {
     },
   });
   return {
+    ...createInertServices(NOW_MS),
     disk,
     fileSystem,
     appLifecycle: createEmitter(),
-    appVersion: '1.2.3',
     calendar: createMemoryCalendar(() => permissions.statuses.calendar === 'denied'),
     clipboard: { copyText: createAsyncMock() },
     clock: { getNowMs: jest.fn(() => NOW_MS), getTimeZone: jest.fn(() => 'America/Los_Angeles') },
@@ -81,8 +82,6 @@ export function createTestServices() {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     keepAwake: { acquireLock: jest.fn(() => jest.fn()) },
     links: { mapsScheme: 'maps', openUrl: createAsyncMock() },
-    locale: { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', uses24HourClock: false },
-    location: createFixedLocation(),
     MapView: createComponentMock(),
     PdfViewer: createComponentMock(),
     permissions,

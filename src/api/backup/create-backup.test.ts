@@ -124,3 +124,11 @@ it('leaves no file when the disk fills up', async () => {
   await expect(runBackup(services, { ...SILENT_TASK, onProgress })).rejects.toThrow('ENOSPC');
   expect(listFiles(services, 'cache')).toEqual([]);
 });
+
+it('reports an event that a restore would refuse', async () => {
+  const services = createServicesWith({
+    products: [buildProduct({ id: 'same' }), buildProduct({ id: 'same' })],
+  });
+
+  expect((await runBackup(services)).unreadableEvents).toMatchObject([{ eventId: 'harbor' }]);
+});

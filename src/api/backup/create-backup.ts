@@ -1,5 +1,6 @@
-import { createExportPath, resolveAttachmentPath } from '@/api/storage/attachments';
+import { resolveAttachmentPath } from '@/api/storage/attachments';
 import { deleteUnusedPath } from '@/api/storage/data-directory';
+import { createExportPath } from '@/api/storage/export-path';
 import type { AppContext } from '@/api/store';
 import { BackupError } from '@/lib/backup/error';
 import {

@@ -1,6 +1,7 @@
 import { readEventFiles } from '@/api/storage/event-file';
 import { getEventDirectory } from '@/api/storage/paths';
 import { readSales } from '@/api/storage/sales-file';
+import { assertConsistentEvent } from '@/lib/backup/validation';
 import type { BackupEvent } from '@/types/backup';
 import type { UnreadableEvent } from '@/types/event-data';
 import type { FileSystem } from '@/types/services/file-system';
@@ -18,7 +19,10 @@ export async function readAllEvents(
     await yieldUnlessAborted(signal);
     const { id: eventId, name } = data.event;
     try {
-      events.push({ ...data, sales: readSales(fileSystem, getEventDirectory(eventId)) });
+      const backupEvent = { ...data, sales: readSales(fileSystem, getEventDirectory(eventId)) };
+      // One inconsistent event would make a restore refuse the whole archive.
+      assertConsistentEvent(backupEvent);
+      events.push(backupEvent);
     } catch {
       unreadableEvents.push({ eventId, name, reason: 'damaged' });
     }

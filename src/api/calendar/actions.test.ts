@@ -3,7 +3,7 @@ import { createServicesWith, startTestApp } from '@test/support/app';
 
 import { getEventData } from '@/api/events/event-data';
 
-import { deleteEntries, exportRecords } from './actions';
+import { deleteEntries, exportRecords, updateEventEntries } from './actions';
 
 function exportItems(app) {
   return exportRecords(app, getEventData(app, EVENT_ID).scheduleItems);
@@ -96,4 +96,13 @@ it('removes a new entry whose id cannot be saved', async () => {
 
   await expect(exportItems(app)).rejects.toThrow('ENOSPC');
   expect(app.services.calendar.entries.size).toBe(0);
+});
+
+it('does not recreate a deleted entry when the event changes', async () => {
+  const { app, entries } = await startWithExportedItem();
+  entries.clear();
+
+  await updateEventEntries(app, EVENT_ID);
+
+  expect(entries.size).toBe(0);
 });

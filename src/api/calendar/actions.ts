@@ -1,11 +1,13 @@
 import { getEventData, updateEventData } from '@/api/events/event-data';
 import type { AppContext } from '@/api/store';
 import {
+  buildEntry,
   type CalendarRecord,
   deleteOwnEntry,
   isScheduleItem,
-  writeEntry,
+  updateOwnEntry,
 } from '@/lib/calendar/entries';
+import type { Event } from '@/types/event';
 import type { EventData } from '@/types/event-data';
 import type { WritableCalendar } from '@/types/services/calendar';
 
@@ -46,35 +48,41 @@ function saveCalendarEventId(
   });
 }
 
-/** Resolves true when it created an entry, and false when it updated one. */
-async function exportRecord(app: AppContext, record: CalendarRecord): Promise<boolean> {
+async function createEntry(app: AppContext, record: CalendarRecord, event: Event): Promise<void> {
   const { calendar } = app.services;
-  const { event } = getEventData(app, getEventId(record));
-  const { calendarEventId, isCreated } = await writeEntry(calendar, {
-    record,
-    event,
-    getCalendarId: () => getTargetCalendarId(app),
-  });
-  if (!isCreated) return false;
+  const entryId = await calendar.createEntry(
+    await getTargetCalendarId(app),
+    buildEntry(record, event)
+  );
   try {
-    saveCalendarEventId(app, record, calendarEventId);
-    return true;
+    saveCalendarEventId(app, record, entryId);
   } catch (error) {
     // Without its id, the next export would duplicate the entry.
-    await calendar.deleteEntry(calendarEventId);
+    await calendar.deleteEntry(entryId);
     throw error;
   }
 }
 
+/** Updates the entry of each record, or creates one when it has none. */
 export async function exportRecords(
   app: AppContext,
   records: readonly CalendarRecord[]
 ): Promise<ExportCounts> {
   let addedCount = 0;
   for (const record of records) {
-    if (await exportRecord(app, record)) addedCount += 1;
+    const { event } = getEventData(app, getEventId(record));
+    if (await updateOwnEntry(app.services.calendar, record, event)) continue;
+    await createEntry(app, record, event);
+    addedCount += 1;
   }
   return { addedCount, updatedCount: records.length - addedCount };
+}
+
+/** Applies a change of the event to its entries, without recreating any that the user deleted. */
+export async function updateEventEntries(app: AppContext, eventId: string): Promise<void> {
+  const data = getEventData(app, eventId);
+  for (const record of listExportedRecords(data))
+    await updateOwnEntry(app.services.calendar, record, data.event);
 }
 
 /** Deletes the entry of a record that still exists. */

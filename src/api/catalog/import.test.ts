@@ -1,5 +1,11 @@
 import { writeTemporaryFile } from '@dev/fakes/files';
-import { buildLine, buildProduct, buildSale, EVENT_ID } from '@dev/sample-data/builders';
+import {
+  buildBundle,
+  buildLine,
+  buildProduct,
+  buildSale,
+  EVENT_ID,
+} from '@dev/sample-data/builders';
 import { createServicesWith, readStoredEvent, startTestApp } from '@test/support/app';
 
 import { importProducts, readCatalogText } from './import';
@@ -44,4 +50,12 @@ it('reuses the spelling of an existing category', async () => {
   ]);
 
   expect(products.map(({ category }) => category)).toEqual(['Pins', 'Pins']);
+});
+
+it("reuses the spelling of a bundle's category", async () => {
+  const products = await importInto({ bundles: [buildBundle({ category: 'Pins' })] }, [
+    { name: 'Owl', priceMinor: 500, category: 'pins' },
+  ]);
+
+  expect(products).toMatchObject([{ category: 'Pins' }]);
 });

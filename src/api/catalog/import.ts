@@ -42,7 +42,7 @@ export function importProducts(
 ): void {
   const { soldCounts } = getLedger(app, eventId);
   updateEventData(app, eventId, (data) => {
-    const resolveCategory = createCategoryResolver(data.products);
+    const resolveCategory = createCategoryResolver([...data.products, ...data.bundles]);
     const productsByName = new Map(
       data.products.map((product) => [toNameKey(product.name), product])
     );

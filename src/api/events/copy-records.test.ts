@@ -1,4 +1,5 @@
 import {
+  buildBundle,
   buildChecklist,
   buildContact,
   buildLine,
@@ -69,4 +70,13 @@ it('skips a product that the target already has', async () => {
   );
 
   expect(products).toMatchObject([{ name: 'Pin' }]);
+});
+
+it("gives a copied bundle the target's spelling of its category", async () => {
+  const { bundles } = await copyEvent(
+    { bundles: [buildBundle({ category: 'Pins' })] },
+    { products: [buildProduct({ category: 'pins' })] }
+  );
+
+  expect(bundles).toMatchObject([{ category: 'pins' }]);
 });

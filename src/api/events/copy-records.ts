@@ -1,8 +1,9 @@
 import { getLedger } from '@/api/sales/ledger';
 import { resolveAttachmentPath } from '@/api/storage/attachments';
 import type { AppContext } from '@/api/store';
+import { createCategoryResolver } from '@/lib/catalog/products';
 import type { ReusableRecords } from '@/lib/events/reusable-records';
-import { getLeftoverStock } from '@/lib/sales/stock';
+import { getNonNegativeStock } from '@/lib/sales/stock';
 
 import { getEventData, updateEventData } from './event-data';
 
@@ -32,9 +33,15 @@ export function copyRecords(
       return fileSystem.hasPath(sourcePath) ? importAttachment(sourcePath) : undefined;
     }
 
+    const resolveCategory = createCategoryResolver([...data.products, ...data.bundles]);
+    const bundles = records.bundles.map((bundle) => ({
+      ...cloneRecord(bundle),
+      category: resolveCategory(bundle.category),
+    }));
     const products = records.products.map((product) => ({
       ...cloneRecord(product),
-      stock: getLeftoverStock(product, soldCounts),
+      category: product.category && resolveCategory(product.category),
+      stock: getNonNegativeStock(product, soldCounts),
       photoUri: product.photoUri && copyPhoto(product.photoUri),
     }));
     const contacts = records.contacts.map((contact) => ({
@@ -52,7 +59,7 @@ export function copyRecords(
     return {
       ...data,
       products: [...data.products, ...products],
-      bundles: [...data.bundles, ...records.bundles.map(cloneRecord)],
+      bundles: [...data.bundles, ...bundles],
       contacts: [...data.contacts, ...contacts],
       checklists: [...data.checklists, ...checklists.map(({ checklist }) => checklist)],
       checklistItems: [...data.checklistItems, ...checklists.flatMap(({ items }) => items)],

@@ -1,5 +1,6 @@
 import { updateEventData } from '@/api/events/event-data';
-import { createExportPath, getExtension, resolveAttachmentPath } from '@/api/storage/attachments';
+import { getExtension, resolveAttachmentPath } from '@/api/storage/attachments';
+import { createExportPath } from '@/api/storage/export-path';
 import type { AppContext } from '@/api/store';
 import { removeById, upsertById } from '@/lib/collections';
 import { toFileSlug } from '@/lib/files/file-name';

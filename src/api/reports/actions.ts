@@ -1,4 +1,5 @@
-import { createExportPath, resolveAttachmentPath } from '@/api/storage/attachments';
+import { resolveAttachmentPath } from '@/api/storage/attachments';
+import { createExportPath } from '@/api/storage/export-path';
 import { toFileSlug } from '@/lib/files/file-name';
 import { getPageSize } from '@/lib/reports/page-size';
 import { renderHtml } from '@/lib/reports/render-html';

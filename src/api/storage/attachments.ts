@@ -1,5 +1,4 @@
 import type { Services } from '@/types/services';
-import { TEMPORARY_DIRECTORY } from '@/types/services/file-system';
 
 import { createDataSubdirectory, deleteUnusedPath } from './data-directory';
 import { ATTACHMENT_DIRECTORY_NAME, getEventDirectory } from './paths';
@@ -32,11 +31,4 @@ export function copyAttachment(services: Services, eventId: string, sourcePath: 
     throw error;
   }
   return attachmentPath;
-}
-
-/** Returns a path named `fileName` in a new temporary directory, for a file to be shared. */
-export function createExportPath({ fileSystem, createId }: Services, fileName: string): string {
-  const outputDirectory = `${TEMPORARY_DIRECTORY}/${createId()}`;
-  fileSystem.createDirectory(outputDirectory);
-  return `${outputDirectory}/${fileName}`;
 }

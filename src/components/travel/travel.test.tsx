@@ -37,6 +37,12 @@ async function enterFlight({ origin, destination, departure = '10:00', arrival =
   return services;
 }
 
+async function selectTimeZone(controlName, city) {
+  await pressControls(controlName);
+  await fillFields({ 'Search by city or country': city });
+  await pressControls(new RegExp(`^${city}`));
+}
+
 function listDestinations({ links }) {
   return links.openUrl.mock.calls.map(([url]) => decodeURIComponent(url.split('=').at(-1)));
 }
@@ -73,9 +79,8 @@ it('refuses an arrival before the departure instant', async () => {
 it('saves an unknown airport once its zone is chosen', async () => {
   const services = await enterFlight({ origin: 'AUS', destination: 'QQQ' });
 
-  await pressControls('Arrival time zone, Not set');
-  await fillFields({ 'Search by city or country': 'Denver' });
-  await pressControls(/^Denver/, 'Save flight');
+  await selectTimeZone('Arrival time zone, Not set', 'Denver');
+  await pressControls('Save flight');
 
   expect(readStoredEvent(services).travelSegments).toMatchObject([
     { destIata: 'QQQ', endAt: '2024-11-09T20:00:00-07:00' },
@@ -167,9 +172,8 @@ it('uses the zone of a hotel for both ends', async () => {
   const services = await renderEventScreen('segments/new/hotel');
 
   await fillFields({ 'Hotel name': 'Bay Hotel' });
-  await pressControls(/^Time zone/);
-  await fillFields({ 'Search by city or country': 'Tokyo' });
-  await pressControls(/^Tokyo/, 'Save hotel');
+  await selectTimeZone(/^Time zone/, 'Tokyo');
+  await pressControls('Save hotel');
 
   expect(readStoredEvent(services).travelSegments).toMatchObject([
     { startAt: '2027-03-04T15:00:00+09:00', endAt: '2027-03-08T11:00:00+09:00' },
@@ -182,4 +186,18 @@ it('deletes a segment', async () => {
   await pressControls(/^Taxi/, 'Delete ride', 'Delete');
 
   expect(screen.getByText('No travel yet')).toBeOnTheScreen();
+});
+
+it('reads the arrival time of an overnight flight as the next day', async () => {
+  await enterFlight({ origin: 'ORD', departure: '22:00', destination: 'FRA', arrival: '13:30' });
+
+  expect(screen.getByText('1:30 PM +1')).toBeOnTheScreen();
+});
+
+it('changes the drop-off zone of a car together with an equal pickup zone', async () => {
+  await renderEventScreen('segments/new/car');
+
+  await selectTimeZone(/^Pickup time zone/, 'Denver');
+
+  expect(getControl('Drop-off time zone, Denver')).toBeOnTheScreen();
 });

@@ -36,16 +36,16 @@ export function EmptyState({
       contentContainerClassName="grow items-center px-6 py-4"
     >
       <View className="grow-[2]" />
-      {illustration}
+      {illustration !== undefined && <View className="pb-5">{illustration}</View>}
       {icon && (
         <View
-          className="size-[72px] items-center justify-center rounded-3xl"
+          className="mb-5 size-[72px] items-center justify-center rounded-3xl narrow:hidden"
           style={{ backgroundColor }}
         >
           <Icon icon={icon} color={color} size={32} />
         </View>
       )}
-      <View className="w-full max-w-80 gap-2 pt-5">
+      <View className="w-full max-w-80 gap-2">
         <Text variant="title" role="heading" className="text-center">
           {title}
         </Text>

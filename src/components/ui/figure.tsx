@@ -12,15 +12,13 @@ const MAX_FULL_SIZE_LENGTH = 10;
 type FigureValueProps = { value: string; size?: (typeof SIZES)[number]; color?: ColorToken };
 type FigureProps = FigureValueProps & { label: string; className?: string };
 
-/** A prominent one-line value that uses the next smaller size when it is long. */
+/** A prominent value that uses the next smaller size when it is long. */
 export function FigureValue({ value, size = 'title', color }: FigureValueProps): ReactNode {
   const smallerSize = SIZES[SIZES.indexOf(size) + 1] ?? size;
   return (
     <Text
       variant={value.length > MAX_FULL_SIZE_LENGTH ? smallerSize : size}
       color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.3}
     >
       {value}

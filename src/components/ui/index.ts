@@ -1,6 +1,7 @@
 export * from './amount-row';
 export * from './avatar';
 export * from './badge';
+export * from './banner';
 export * from './button';
 export * from './card';
 export * from './chip';
@@ -16,6 +17,7 @@ export * from './icon';
 export * from './lanyard-badge';
 export * from './list-row';
 export * from './overlays/action-sheet';
+export * from './overlays/attempt-write';
 export * from './overlays/confirmation-dialog';
 export * from './overlays/notice';
 export * from './overlays/overlay';

@@ -48,7 +48,7 @@ export function Segments<Value extends string>({
                 variant="caption-strong"
                 color={isSelected ? 'primary' : 'muted-foreground'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
               >
                 {option.label}
               </Text>

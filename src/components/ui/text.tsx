@@ -8,10 +8,10 @@ import { usePalette } from './theme/theme';
 const getTextClasses = tv({
   variants: {
     variant: {
-      display: 'font-heading text-4xl',
-      'large-title': 'font-heading text-3xl',
-      headline: 'font-heading text-2xl',
-      title: 'font-heading text-xl',
+      display: 'font-heading text-4xl narrow:text-3xl',
+      'large-title': 'font-heading text-3xl narrow:text-2xl',
+      headline: 'font-heading text-2xl narrow:text-xl',
+      title: 'font-heading text-xl narrow:text-lg',
       heading: 'font-heading text-lg',
       body: 'font-body text-base',
       'body-strong': 'font-strong text-base',

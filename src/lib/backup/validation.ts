@@ -39,7 +39,7 @@ function assertUniqueIds(records: readonly { id: string }[], collectionName: str
   }
 }
 
-function assertConsistentEvent(data: BackupEvent): void {
+export function assertConsistentEvent(data: BackupEvent): void {
   const eventId = data.event.id;
   for (const name of RECORD_COLLECTIONS) assertUniqueIds(data[name], name);
 

@@ -5,8 +5,6 @@ import type { ScheduleItem } from '@/types/plan';
 import type { Calendar, CalendarEntry } from '@/types/services/calendar';
 
 export type CalendarRecord = Event | ScheduleItem;
-type ExportOutcome = { calendarEventId: string; isCreated: boolean };
-type ExportRequest = { record: CalendarRecord; event: Event; getCalendarId: () => Promise<string> };
 
 const ALARM_OFFSET_MINUTES = -15;
 const DEFAULT_DURATION_MS = 30 * MS_PER_MINUTE;
@@ -16,7 +14,7 @@ export function isScheduleItem(record: CalendarRecord): record is ScheduleItem {
 }
 
 /** The notes hold the record id, which proves that the app created the entry. */
-function buildEntry(record: CalendarRecord, event: Event): CalendarEntry {
+export function buildEntry(record: CalendarRecord, event: Event): CalendarEntry {
   const notes = t('calendar.entryNotes', { eventName: event.name, recordId: record.id });
   const room = isScheduleItem(record) ? record.location : undefined;
   const location = [room, event.venueName, event.venueAddress].filter(Boolean).join(', ');
@@ -54,22 +52,17 @@ async function findOwnEntry(
   return entry?.notes.includes(id) ? { ...entry, entryId: calendarEventId } : undefined;
 }
 
-/** Updates the record's entry, keeping the notes and alarms that it has, or creates a new one. */
-export async function writeEntry(
+/** Keeps the entry's notes and alarms. Resolves false when the record has no entry. */
+export async function updateOwnEntry(
   calendar: Calendar,
-  { record, event, getCalendarId }: ExportRequest
-): Promise<ExportOutcome> {
-  const entry = buildEntry(record, event);
+  record: CalendarRecord,
+  event: Event
+): Promise<boolean> {
   const ownEntry = await findOwnEntry(calendar, record);
-  if (!ownEntry) {
-    return {
-      calendarEventId: await calendar.createEntry(await getCalendarId(), entry),
-      isCreated: true,
-    };
-  }
+  if (!ownEntry) return false;
   const { entryId, notes, alarmOffsetsMinutes } = ownEntry;
-  await calendar.updateEntry(entryId, { ...entry, notes, alarmOffsetsMinutes });
-  return { calendarEventId: entryId, isCreated: false };
+  await calendar.updateEntry(entryId, { ...buildEntry(record, event), notes, alarmOffsetsMinutes });
+  return true;
 }
 
 export async function deleteOwnEntry(calendar: Calendar, record: CalendarRecord): Promise<void> {

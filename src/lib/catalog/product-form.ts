@@ -10,7 +10,7 @@ import {
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/money/format';
 import type { SalesLedger } from '@/lib/sales/ledger';
-import { getLeftoverStock, toBroughtStock } from '@/lib/sales/stock';
+import { getNonNegativeStock, toBroughtStock } from '@/lib/sales/stock';
 import type { Product } from '@/types/catalog';
 
 import { createCategoryResolver, MAX_STOCK } from './products';
@@ -26,7 +26,8 @@ export type ProductFormValues = {
 
 type ProductFormContext = {
   product: Product | undefined;
-  products: readonly Product[];
+  /** The other products and the bundles, whose spelling of a category is reused. */
+  otherRecords: readonly { category?: string }[];
   soldCounts: SalesLedger['soldCounts'];
   money: MoneyFormat;
 };
@@ -37,7 +38,7 @@ function resolveStock(
   { product, soldCounts }: ProductFormContext
 ): number | undefined {
   if (remainingCount === undefined || !product) return remainingCount;
-  if (remainingCount === getLeftoverStock(product, soldCounts)) return product.stock;
+  if (remainingCount === getNonNegativeStock(product, soldCounts)) return product.stock;
   return toBroughtStock(product.id, remainingCount, soldCounts);
 }
 
@@ -57,7 +58,7 @@ export function createProductFormSchema(
       name,
       priceMinor: price,
       stock: resolveStock(stock, context),
-      category: category && createCategoryResolver(context.products)(category),
+      category: category && createCategoryResolver(context.otherRecords)(category),
       photoUri: photos[0],
       active,
     }));
@@ -72,7 +73,7 @@ export function toProductFormValues({
   return {
     name: product.name,
     price: money.formatInput(product.priceMinor),
-    stock: String(getLeftoverStock(product, soldCounts) ?? ''),
+    stock: String(getNonNegativeStock(product, soldCounts) ?? ''),
     category: product.category ?? '',
     photos: product.photoUri ? [product.photoUri] : [],
     active: product.active,

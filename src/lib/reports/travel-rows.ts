@@ -1,3 +1,4 @@
+import { sortBy } from '@/lib/collections';
 import { t } from '@/lib/i18n';
 import { joinDetails } from '@/lib/text';
 import { formatEndTime, type TimeFormat } from '@/lib/time/format';
@@ -50,11 +51,13 @@ function buildStopRow(entry: TimelineEntry): TravelRow {
 
 /** Omits seats and notes, which are private. */
 export function listTravelRows(segments: readonly TravelSegment[], time: TimeFormat): TravelRow[] {
-  return buildTimeline(segments)
+  const rows = buildTimeline(segments)
     .flatMap(({ entries }) => entries)
     .flatMap((entry) =>
       entry.segment.type === 'flight'
         ? entry.legs.map((leg) => buildFlightRow(leg, time))
         : buildStopRow(entry)
     );
+  // A hotel stay can lie between two legs of one trip.
+  return sortBy(rows, ({ at }) => Date.parse(at));
 }

@@ -23,7 +23,7 @@ export function getRemainingStock(
 }
 
 /** Like `getRemainingStock`, but zero after a stock override. */
-export function getLeftoverStock(
+export function getNonNegativeStock(
   product: Product,
   soldCounts: SalesLedger['soldCounts']
 ): number | undefined {
@@ -70,6 +70,6 @@ export function listSoldOutProducts(
   soldCounts: SalesLedger['soldCounts']
 ): Product[] {
   return products.filter(
-    (product) => soldCounts.has(product.id) && getLeftoverStock(product, soldCounts) === 0
+    (product) => soldCounts.has(product.id) && getNonNegativeStock(product, soldCounts) === 0
   );
 }

@@ -48,8 +48,8 @@ it('gives the time remaining for the current and the next item only', () => {
 
   expect(entries.map(({ timeRemaining }) => timeRemaining)).toEqual([
     undefined,
-    '15 min left',
-    'in 45 min',
+    '15\u00a0min left',
+    'in 45\u00a0min',
     undefined,
   ]);
 });

@@ -30,3 +30,14 @@ it.each([
 ])('marks the end %s on another date as %s', (end, expected) => {
   expect(formatEndTime('2027-03-05T00:30:00+09:00', end, time)).toBe(expected);
 });
+
+it.each([
+  ['de-DE', '5. – 7. März 2027'],
+  ['ja-JP', '2027年3月5日 – 7日'],
+])('positions the year as %s does', (languageTag, expected) => {
+  const localTime = getTimeFormat({ languageTag, uses24HourClock: true });
+
+  expect(localTime.formatDateRange({ startDate: '2027-03-05', endDate: '2027-03-07' })).toBe(
+    expected
+  );
+});

@@ -66,25 +66,29 @@ function createTimeFormat({ languageTag, uses24HourClock }: TimeLocale): TimeFor
     return dateFormat.format(toUtcFieldDate(date));
   }
 
-  function formatRangeWithoutYear({ startDate, endDate }: DateRange): string {
+  /** Omits the repeated month on the side where the locale puts it. */
+  function abbreviateRange({ startDate, endDate }: DateRange): [string, string] {
     const start = formatDate(startDate, 'monthDay');
     const end = formatDate(endDate, 'monthDay');
-    if (!isSameMonth(startDate, endDate)) return `${start} – ${end}`;
-    const startDay = formatDate(startDate, 'day');
-    const isDayFirst = start.startsWith(startDay);
-    return isDayFirst ? `${startDay} – ${end}` : `${start} – ${formatDate(endDate, 'day')}`;
+    if (!isSameMonth(startDate, endDate)) return [start, end];
+    const isDayFirst = start.startsWith(formatDate(startDate, 'day'));
+    return isDayFirst ? [start.replace(/\s.*/, ''), end] : [start, formatDate(endDate, 'day')];
   }
 
   function formatDateRange(range: DateRange, today?: string): string {
     const { startDate, endDate } = range;
-    if (!isSameYear(startDate, endDate)) {
-      return `${formatDate(startDate, 'monthDayYear')} – ${formatDate(endDate, 'monthDayYear')}`;
-    }
-    const omitsYear = today !== undefined && isSameYear(startDate, today);
-    if (startDate === endDate)
-      return formatDate(startDate, omitsYear ? 'monthDay' : 'monthDayYear');
-    const rangeText = formatRangeWithoutYear(range);
-    return omitsYear ? rangeText : `${rangeText}, ${startDate.slice(0, 4)}`;
+    const shortEnd = formatDate(endDate, 'monthDay');
+    const fullEnd = formatDate(endDate, 'monthDayYear');
+    const omitsYear =
+      today !== undefined && isSameYear(startDate, today) && isSameYear(endDate, today);
+    if (startDate === endDate) return omitsYear ? shortEnd : fullEnd;
+
+    const shortRange = abbreviateRange(range).join(' – ');
+    if (omitsYear) return shortRange;
+    // Substituting into the full date keeps the locale's position and punctuation of the year.
+    if (isSameYear(startDate, endDate) && fullEnd.includes(shortEnd))
+      return fullEnd.replace(shortEnd, shortRange);
+    return `${formatDate(startDate, 'monthDayYear')} – ${fullEnd}`;
   }
 
   return {

@@ -12,6 +12,7 @@ import type { TimelineEntry } from './timeline';
 
 /** `United 1422` */
 export function getFlightName({ carrier, number }: TravelSegment): string {
+  if (carrier && number?.startsWith(carrier)) return number;
   return [carrier, number].filter(Boolean).join(' ') || t('travel.flight.name');
 }
 

@@ -7,9 +7,8 @@ import {
 } from '@/lib/forms/field-schemas';
 import { t } from '@/lib/i18n';
 import { addressSchema, toAddress } from '@/lib/places/address';
-import { addDays, countMinutesBetween, getWallClock } from '@/lib/time/local-time';
+import { countMinutesBetween, getWallClock } from '@/lib/time/local-time';
 import { toOffsetDateTime } from '@/lib/time/zoned-time';
-import type { Event } from '@/types/event';
 import type { TravelSegment } from '@/types/travel';
 
 import { findAirport } from './airports';
@@ -109,25 +108,5 @@ export function toSegmentFormValues(
     confirmation: segment.confirmation ?? '',
     seat: segment.seat ?? '',
     notes: segment.notes ?? '',
-  };
-}
-
-/** Returns the known fields of the flight that follows `previousLeg`. */
-export function buildConnection(previousLeg: TravelSegment): Partial<TravelSegment> {
-  return {
-    tripGroupId: previousLeg.tripGroupId ?? previousLeg.id,
-    carrier: previousLeg.carrier,
-    confirmation: previousLeg.confirmation,
-    originIata: previousLeg.destIata,
-    startAt: previousLeg.endAt ?? previousLeg.startAt,
-    startTimeZone: previousLeg.endTimeZone,
-  };
-}
-
-/** The afternoon before the event until the morning after it. */
-export function suggestHotelStay({ startDate, endDate, timeZone }: Event): Partial<TravelSegment> {
-  return {
-    startAt: toOffsetDateTime(`${addDays(startDate, -1)}T15:00`, timeZone),
-    endAt: toOffsetDateTime(`${addDays(endDate, 1)}T11:00`, timeZone),
   };
 }

@@ -13,7 +13,7 @@ export type TimelineEntry = {
   legs: TravelSegment[];
 };
 
-type TimelineDay = { date: string; entries: TimelineEntry[] };
+export type TimelineDay = { date: string; entries: TimelineEntry[] };
 
 function buildEntries(legs: TravelSegment[]): TimelineEntry[] {
   const [segment] = legs;

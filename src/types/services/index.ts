@@ -16,6 +16,7 @@ import type {
   KeepAwake,
   Links,
   SettingsStorage,
+  SystemAppearance,
 } from './system';
 
 /** Every native capability. `src/device` implements these; `dev` and `test` supply fakes. */
@@ -45,4 +46,5 @@ export type Services = {
   printing: Printing;
   settingsStorage: SettingsStorage;
   sharing: Sharing;
+  systemAppearance: SystemAppearance;
 };

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Settings } from '../settings';
+
 export type Clock = {
   getNowMs: () => number;
   /** Returns the device's current IANA zone, which changes as the user travels. */
@@ -56,3 +58,6 @@ export type DateTimePicker = {
   presentation: 'inline' | 'dialog';
   Picker: ComponentType<DateTimePickerProps>;
 };
+
+/** Applies the app's appearance to native dialogs and system bars. */
+export type SystemAppearance = { applyAppearance: (appearance: Settings['appearance']) => void };

@@ -59,7 +59,7 @@ export function CopyScreen(): ReactNode {
         records: pricedRecords,
       })
     );
-    if (isSaved) showNotice(t('links.copied'));
+    if (isSaved) showNotice(t('copy.done'));
     return isSaved;
   }
 

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApp } from '@/api/app-provider';
-import { deleteEntries, exportRecords, listExportedRecords } from '@/api/calendar/actions';
+import { deleteEntries, listExportedRecords, updateEventEntries } from '@/api/calendar/actions';
 import { deleteEvent, updateEvent } from '@/api/events/actions';
 import { useEventData } from '@/api/events/current-event';
-import { getEventData } from '@/api/events/event-data';
 import { updateCart } from '@/api/sales/pad';
 import { useLedger } from '@/api/sales/use-ledger';
 import { useTimeFormat } from '@/api/use-formats';
@@ -48,7 +47,7 @@ export function EditEventScreen(): ReactNode {
     updateEvent(app, event.id, fields);
     // The cart's custom amounts are in minor units of the previous currency.
     if (fields.currency !== event.currency) updateCart(app, event.id, () => EMPTY_CART);
-    reportCalendarFailure(exportRecords(app, listExportedRecords(getEventData(app, event.id))));
+    reportCalendarFailure(updateEventEntries(app, event.id));
   }
 
   function deleteEventAndEntries(): void {

@@ -21,7 +21,7 @@ export function EventFormFields({ isCurrencyLocked }: { isCurrencyLocked?: boole
     if (city) setValue('city', city, { shouldDirty: true });
   }
 
-  /** A start that passes the end takes the end along, keeping the event's length. */
+  /** When `startDate` exceeds `endDate`, shifts `endDate` to preserve the duration. */
   function moveEndDate(startDate: string, previousStartDate: string): void {
     const endDate = getValues('endDate');
     if (startDate > endDate) {

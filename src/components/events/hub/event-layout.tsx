@@ -1,13 +1,24 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useLayoutEffect } from 'react';
 
 import { useApp, useAppState } from '@/api/app-provider';
 import { EventDataProvider } from '@/api/events/current-event';
 import { loadLedger } from '@/api/sales/ledger';
 import { useLastDefined } from '@/components/shared/routing';
-import { NotFoundScreen, OverlayHost } from '@/components/ui';
+import { NotFoundScreen, OverlayHost, useHasOverlay } from '@/components/ui';
 
-function EventStack({ eventId }: { eventId: string }): ReactNode {
+/** An overlay lies outside this stack, so a back swipe on it would close the whole event. */
+function EventStack(): ReactNode {
+  const navigation = useNavigation();
+  const hasOverlay = useHasOverlay();
+  useLayoutEffect(
+    () => navigation.setOptions({ gestureEnabled: !hasOverlay }),
+    [navigation, hasOverlay]
+  );
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+function EventScope({ eventId }: { eventId: string }): ReactNode {
   const app = useApp();
   const data = useLastDefined(
     useAppState((state) => state.ledgersByEventId[eventId] && state.eventsById[eventId])
@@ -19,7 +30,7 @@ function EventStack({ eventId }: { eventId: string }): ReactNode {
   return (
     <EventDataProvider value={data}>
       <OverlayHost>
-        <Stack screenOptions={{ headerShown: false }} />
+        <EventStack />
       </OverlayHost>
     </EventDataProvider>
   );
@@ -28,5 +39,5 @@ function EventStack({ eventId }: { eventId: string }): ReactNode {
 /** Reads `eventId` once for all child routes, which lose the parameter on a tab switch. */
 export function EventLayout(): ReactNode {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  return <EventStack key={eventId} eventId={eventId} />;
+  return <EventScope key={eventId} eventId={eventId} />;
 }

@@ -52,7 +52,7 @@ export function HubLayout(): ReactNode {
       <HubHeader />
       <Tabs
         backBehavior="none"
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenOptions={{ headerShown: false }}
         tabBar={(props) => <HubTabBar {...props} />}
       />
     </View>

@@ -45,7 +45,7 @@ export function AddItemBar({
         submitBehavior="submit"
         onChangeText={changeText}
         onSubmitEditing={() => addItems(text)}
-        className="max-h-28 flex-1"
+        className="flex-1"
       />
       <IconButton
         icon={PlusIcon}

@@ -59,7 +59,6 @@ export function ChecklistItemRow({
       <Touchable
         label={t('checklists.editNamed', { text })}
         onPress={sheet.onOpen}
-        onLongPress={onDragStart}
         className="flex-1 justify-center py-3"
       >
         <Text

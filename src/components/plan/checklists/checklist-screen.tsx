@@ -40,6 +40,9 @@ import { TextSheet } from './text-sheet';
 /** Without an activation distance, the scroll handler cancels a drag. */
 const DRAG_ACTIVATION_DISTANCE = 5;
 
+/** Limits the pan gesture to the handles. Elsewhere it would activate before the scroll view. */
+const DRAG_HANDLE_AREA = { right: 0, width: 68 };
+
 function ChecklistMenu({ checklist }: { checklist: Checklist }): ReactNode {
   const app = useApp();
   const menu = useDisclosure();
@@ -146,6 +149,7 @@ function ChecklistEditor({ checklist }: { checklist: Checklist }): ReactNode {
           renderItem={renderItem}
           ListHeaderComponent={<ProgressCard items={items} />}
           activationDistance={DRAG_ACTIVATION_DISTANCE}
+          dragHitSlop={DRAG_HANDLE_AREA}
           onDragBegin={app.services.haptics.playSelection}
           onDragEnd={({ from, to }) => reorderItem(from, to)}
           onContentSizeChange={revealNewItem}

@@ -29,7 +29,7 @@ function SectionTile({ section, summary, leading, badge }: SectionTileProps): Re
       onPress={() => openEventScreen(eventId, section)}
       className="flex-1"
     >
-      <Card className="grow">
+      <Card className="grow justify-between">
         <View className="flex-row flex-wrap items-center justify-between gap-y-1">
           {leading || <IconTile {...SECTION_STYLES[section]} />}
           {badge || <Chevron />}

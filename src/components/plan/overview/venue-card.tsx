@@ -46,8 +46,8 @@ export function VenueCard(): ReactNode {
           <Divider />
         </>
       )}
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="min-w-44 flex-1">
+      <View className="flex-row items-center gap-x-3 narrow:flex-col narrow:items-stretch narrow:pb-4">
+        <View className="shrink grow">
           <ListRow
             title={venueName || t('events.venue')}
             subtitle={address || t('events.addAddress')}
@@ -55,9 +55,7 @@ export function VenueCard(): ReactNode {
             onPress={() => openEventScreen(event.id, 'edit')}
           />
         </View>
-        <View className="pb-3 pt-3">
-          <DirectionsButton destination={{ address, lat, lng }} />
-        </View>
+        <DirectionsButton destination={{ address, lat, lng }} />
       </View>
       <VenueMap event={event} />
     </Card>

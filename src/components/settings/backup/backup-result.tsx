@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useApp } from '@/api/app-provider';
 import type { Backup } from '@/api/backup/create-backup';
 import { updateSettings } from '@/api/settings/actions';
+import { deleteUnusedPath } from '@/api/storage/data-directory';
 import { useTask } from '@/components/shared/use-task';
 import {
   Banner,
@@ -44,7 +45,9 @@ export function BackupResult({
   }
 
   async function saveToDirectory(): Promise<void> {
-    if ((await app.services.directoryExport.saveFile(file)) === 'saved') await recordBackup();
+    if ((await app.services.directoryExport.saveFile(file)) === 'cancelled') return;
+    await recordBackup();
+    deleteUnusedPath(app.services.fileSystem, file.path);
   }
 
   /** The share sheet reports a cancellation as success, so only the user knows the outcome. */

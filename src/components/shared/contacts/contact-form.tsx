@@ -76,7 +76,7 @@ export function ContactForm({
     resolver: zodResolver(contactFormSchema),
     defaultValues: toContactFormValues(contact ?? { kind: defaultKind }),
   });
-  const subject = defaultKind === 'met' ? 'people' : 'contacts';
+  const keyPrefix = defaultKind === 'met' ? 'people' : 'contacts';
 
   function saveFields(fields: Omit<Contact, 'id' | 'eventId'>): void {
     const isNewlyMet = !contact && fields.kind === 'met';
@@ -86,16 +86,16 @@ export function ContactForm({
 
   return (
     <FormScreen
-      title={contact ? t(`${subject}.form.editTitle`) : t(`${subject}.form.newTitle`)}
+      title={contact ? t(`${keyPrefix}.form.editTitle`) : t(`${keyPrefix}.form.newTitle`)}
       form={form}
-      saveLabel={t(`${subject}.form.save`)}
+      saveLabel={t(`${keyPrefix}.form.save`)}
       onSave={saveFields}
       onFinish={onFinish}
       deletion={
         contact && {
-          label: t(`${subject}.form.delete`),
+          label: t(`${keyPrefix}.form.delete`),
           title: t('common.deleteNamed', { name: contact.name }),
-          message: t(`${subject}.form.deleteMessage`),
+          message: t(`${keyPrefix}.form.deleteMessage`),
           onDelete: () => deleteContact(app, contact),
         }
       }

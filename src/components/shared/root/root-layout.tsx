@@ -42,6 +42,10 @@ function useIsStarted(): boolean {
 
 function useAppColorScheme(): ColorScheme {
   const appearance = useAppState((state) => state.settings.appearance);
+  const { systemAppearance } = useApp().services;
+  useEffect(() => {
+    systemAppearance.applyAppearance(appearance);
+  }, [systemAppearance, appearance]);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   return appearance === 'system' ? systemScheme : appearance;
 }

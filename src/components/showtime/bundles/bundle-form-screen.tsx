@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import TagsIcon from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useApp } from '@/api/app-provider';
 import { deleteBundle, saveBundle } from '@/api/catalog/actions';
@@ -24,12 +23,11 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
+import { createBundleFormSchema, toBundleFormValues } from '@/lib/catalog/bundle-form';
 import { listCategories } from '@/lib/catalog/products';
-import { createAmountSchema, createIntegerSchema } from '@/lib/forms/field-schemas';
 import { t } from '@/lib/i18n';
 import { describeBundle } from '@/lib/pricing/descriptions';
 import type { Bundle } from '@/types/catalog';
-import { MAX_QUANTITY } from '@/types/sale';
 
 function BundleForm({ bundle }: { bundle?: Bundle }): ReactNode {
   const app = useApp();
@@ -38,18 +36,8 @@ function BundleForm({ bundle }: { bundle?: Bundle }): ReactNode {
   const money = useEventMoneyFormat();
   const categories = listCategories([...products, ...bundles]);
   const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        category: z.string(),
-        qty: createIntegerSchema(2, MAX_QUANTITY),
-        priceMinor: createAmountSchema(money),
-      })
-    ),
-    defaultValues: {
-      category: bundle?.category ?? categories[0] ?? '',
-      qty: String(bundle?.qty ?? ''),
-      priceMinor: money.formatInput(bundle?.priceMinor),
-    },
+    resolver: zodResolver(createBundleFormSchema(money)),
+    defaultValues: toBundleFormValues(bundle ?? { category: categories[0] }, money),
   });
 
   return (

@@ -21,20 +21,24 @@ export function CartItemRow({
 }): ReactNode {
   const { name, qty, unitMinor } = item;
   const money = useEventMoneyFormat();
-  // Holds the text while it is being typed. The cart keeps the last valid quantity.
-  const [typedText, setTypedText] = useState<string>();
-  const error = typedText
-    ? quantitySchema.safeParse(typedText).error?.issues[0]?.message
-    : undefined;
+  const [isCleared, setIsCleared] = useState(false);
+  const [error, setError] = useState<string>();
 
+  /** Invalid text is rejected, so the field never shows another number than the cart holds. */
   function typeQuantity(text: string): void {
-    setTypedText(text);
     const result = quantitySchema.safeParse(text);
+    setIsCleared(text === '');
+    setError(text === '' ? undefined : result.error?.issues[0]?.message);
     if (result.success) onQuantityChange(result.data);
   }
 
+  function resetInput(): void {
+    setIsCleared(false);
+    setError(undefined);
+  }
+
   function stepQuantity(step: number): void {
-    setTypedText(undefined);
+    resetInput();
     onQuantityChange(qty + step);
   }
 
@@ -53,12 +57,13 @@ export function CartItemRow({
             />
             <BareInput
               label={t('cart.quantity', { name })}
-              value={typedText ?? String(qty)}
+              value={isCleared ? '' : String(qty)}
+              placeholder={String(qty)}
               keyboardType="number-pad"
               maxLength={3}
               selectTextOnFocus
               onChangeText={typeQuantity}
-              onBlur={() => setTypedText(undefined)}
+              onBlur={resetInput}
               className="h-11 w-10 p-0 font-strong"
               style={{ textAlign: 'center' }}
             />

@@ -25,6 +25,7 @@ import {
   toProductFormValues,
 } from '@/lib/catalog/product-form';
 import { listCategories } from '@/lib/catalog/products';
+import { removeById } from '@/lib/collections';
 import { t } from '@/lib/i18n';
 import type { Product } from '@/types/catalog';
 
@@ -83,10 +84,10 @@ function ProductFields({ isNew }: { isNew: boolean }): ReactNode {
 function ProductForm({ product, initialCategory, onAddAnother }: ProductFormProps): ReactNode {
   const app = useApp();
   const id = useRecordId(product);
-  const { event, products } = useEventData();
+  const { event, products, bundles } = useEventData();
   const context = {
     product,
-    products,
+    otherRecords: [...removeById(products, id), ...bundles],
     soldCounts: useLedger().soldCounts,
     money: useEventMoneyFormat(),
   };

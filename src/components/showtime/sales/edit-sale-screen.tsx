@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import PackageIcon from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useApp } from '@/api/app-provider';
 import { useEventData } from '@/api/events/current-event';
 import { saveSale, voidSale } from '@/api/sales/ledger';
 import { useLedger } from '@/api/sales/use-ledger';
 import { useEventMoneyFormat } from '@/api/use-formats';
+import { useNowMs } from '@/api/use-now';
 import { DateTimeField } from '@/components/shared/fields/date-fields';
 import { RecordRoute } from '@/components/shared/routing';
 import {
@@ -20,10 +20,9 @@ import {
   useDisclosure,
 } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { addUnit, type Cart, toCartItem } from '@/lib/pricing/cart';
-import { listSaleItems, quoteEditedSale } from '@/lib/sales/sale-items';
-import { toTimestamp } from '@/lib/time/timestamp';
-import { toInstantMs, toLocalDateTime } from '@/lib/time/zoned-time';
+import { addUnit, toCartItem } from '@/lib/pricing/cart';
+import { createSaleFormSchema, toSaleFormValues } from '@/lib/sales/sale-form';
+import { quoteEditedSale } from '@/lib/sales/sale-items';
 import type { Product } from '@/types/catalog';
 import { PAYMENT_METHODS, type Sale } from '@/types/sale';
 
@@ -34,12 +33,6 @@ const METHOD_OPTIONS = PAYMENT_METHODS.map((method) => ({
   value: method,
   label: t(`sales.methods.${method}`),
 }));
-
-const saleFormSchema = z.object({
-  cart: z.custom<Cart>().refine(({ items }) => items.length > 0, t('sales.form.itemsError')),
-  method: z.enum(PAYMENT_METHODS),
-  localDateTime: z.string(),
-});
 
 function AddProductButton({ onAdd }: { onAdd: (product: Product) => void }): ReactNode {
   const { products } = useEventData();
@@ -81,35 +74,21 @@ function SaleForm({ sale }: { sale: Sale }): ReactNode {
   const data = useEventData();
   const money = useEventMoneyFormat();
   const confirmStock = useStockConfirmation();
-  const { timeZone } = data.event;
-  const recordedDateTime = toLocalDateTime(Date.parse(sale.at), timeZone);
+  const defaultValues = toSaleFormValues(sale, data.event.timeZone);
   const form = useForm({
-    resolver: zodResolver(saleFormSchema),
-    defaultValues: {
-      cart: { items: listSaleItems(sale) },
-      method: sale.method,
-      localDateTime: recordedDateTime,
-    },
+    resolver: zodResolver(createSaleFormSchema(sale, data, useNowMs())),
+    defaultValues,
   });
   const { field: cartField, fieldState } = useController({ control: form.control, name: 'cart' });
   const quote = quoteEditedSale(sale, cartField.value, data);
-
-  function saveChanges({ method, localDateTime }: z.output<typeof saleFormSchema>): void {
-    // An unchanged field keeps the seconds, and the occurrence within a repeated DST hour.
-    const at =
-      localDateTime === recordedDateTime
-        ? sale.at
-        : toTimestamp(toInstantMs(localDateTime, timeZone));
-    saveSale(app, { ...sale, at, method, lines: quote.lines, totalMinor: quote.totalMinor });
-  }
 
   return (
     <FormScreen
       title={t('sales.form.title')}
       form={form}
       saveLabel={t('sales.form.save')}
-      confirmSave={() => confirmStock(quote.lines, sale.lines)}
-      onSave={saveChanges}
+      confirmSave={({ lines }) => confirmStock(lines, sale.lines)}
+      onSave={(editedSale) => saveSale(app, editedSale)}
       deletion={{
         label: t('sales.form.void'),
         title: t('sales.form.voidTitle', { amount: money.formatAmount(sale.totalMinor) }),
@@ -135,7 +114,7 @@ function SaleForm({ sale }: { sale: Sale }): ReactNode {
         control={form.control}
         name="localDateTime"
         label={t('sales.form.time')}
-        suggestedValue={recordedDateTime}
+        suggestedValue={defaultValues.localDateTime}
       />
     </FormScreen>
   );

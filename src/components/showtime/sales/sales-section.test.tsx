@@ -79,3 +79,12 @@ it('refuses a sale without items', async () => {
 
   expect(screen.getByText('Keep at least one item, or void the sale.')).toBeOnTheScreen();
 });
+
+it('refuses a time in the future', async () => {
+  await renderSaleEditor();
+
+  await pickTime('Sold at', '13:16');
+  await pressControls('Save sale');
+
+  expect(screen.getByText('Pick a time that isn’t in the future.')).toBeOnTheScreen();
+});

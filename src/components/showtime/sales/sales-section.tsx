@@ -25,6 +25,7 @@ import { t } from '@/lib/i18n';
 import { groupSalesByDay, type SalesDay } from '@/lib/sales/days';
 import { summarizeSale } from '@/lib/sales/sale-items';
 import { joinDetails } from '@/lib/text';
+import { isSameYear } from '@/lib/time/format';
 import { toLocalDateTime } from '@/lib/time/zoned-time';
 import type { Sale } from '@/types/sale';
 
@@ -37,6 +38,10 @@ function DayHeader({ day }: { day: SalesDay }): ReactNode {
   const money = useEventMoneyFormat();
   const time = useTimeFormat();
   const today = useToday(useEventData().event.timeZone);
+  const dateText = time.formatDate(
+    day.date,
+    isSameYear(day.date, today) ? 'longWeekdayMonthDay' : 'monthDayYear'
+  );
   const { grossMinor, saleCount } = sumSales(day.sales);
   const summary = joinDetails([
     t('sales.count', { count: saleCount }),
@@ -45,9 +50,7 @@ function DayHeader({ day }: { day: SalesDay }): ReactNode {
   return (
     <View className="pb-3">
       <SectionHeader
-        title={
-          day.date === today ? t('common.today') : time.formatDate(day.date, 'longWeekdayMonthDay')
-        }
+        title={day.date === today ? t('common.today') : dateText}
         trailing={<Text variant="caption">{summary}</Text>}
       />
     </View>

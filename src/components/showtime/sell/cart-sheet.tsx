@@ -30,13 +30,13 @@ function CartSheetContent({ onClose }: Pick<SheetState, 'onClose'>): ReactNode {
   return (
     <SheetContent
       title={t('cart.title')}
+      footer={<PaymentButtons isDisabled={isEmpty} onRecorded={onClose} />}
       action={
         !isEmpty && <LinkButton label={t('common.clear')} color="error" onPress={clearCart} />
       }
     >
       <CartEditor cart={cart} quote={quote} onChange={replaceCart} />
       {quote.totalMinor > 0 && <ChangeCalculator totalMinor={quote.totalMinor} />}
-      <PaymentButtons isDisabled={isEmpty} onRecorded={onClose} />
     </SheetContent>
   );
 }

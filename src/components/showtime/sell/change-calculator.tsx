@@ -67,7 +67,7 @@ export function ChangeCalculator({ totalMinor }: { totalMinor: number }): ReactN
       <AmountRow
         isTotal
         label={changeMinor < 0 ? t('cart.stillDue') : t('cart.changeDue')}
-        amount={money.formatAmount(Math.abs(changeMinor))}
+        amount={receivedMinor === undefined ? '–' : money.formatAmount(Math.abs(changeMinor))}
         color={changeMinor < 0 ? 'error' : 'primary'}
       />
       <AmountSheet

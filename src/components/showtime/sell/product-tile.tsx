@@ -18,6 +18,8 @@ import { formatStock, StockLabel } from '../products/stock-label';
 
 type SelectionOverlayProps = { name: string; quantity: number; onRemoveUnit: () => void };
 
+const MAX_FULL_SIZE_PRICE_LENGTH = 8;
+
 /** Absolutely positioned, so that selecting a tile moves nothing. */
 function SelectionOverlay({ name, quantity, onRemoveUnit }: SelectionOverlayProps): ReactNode {
   return (
@@ -85,17 +87,25 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
           name={product.name}
           photoUri={photoUri}
           textVariant="title"
-          className="size-auto h-[60px] rounded-none"
+          className="size-auto h-[60px] rounded-none narrow:h-10"
         />
-        <View className="grow justify-between gap-0.5 px-2 pb-1.5 pt-1.5">
+        <View className="grow justify-between gap-0.5 px-2 py-1.5">
           <Text variant="badge" numberOfLines={2} className="min-h-8">
             {product.name}
           </Text>
-          <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
-            <Text variant="body-strong" className="shrink">
+          <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-0.5">
+            <Text
+              variant={price.length > MAX_FULL_SIZE_PRICE_LENGTH ? 'badge' : 'body-strong'}
+              className="shrink"
+            >
               {price}
             </Text>
-            <StockLabel remainingCount={remainingCount} />
+            {remainingCount !== undefined && (
+              // Has the size of the "Out" badge from the start, so that selling out moves no tile.
+              <View className="min-h-6 min-w-[42px] grow items-end justify-center">
+                <StockLabel remainingCount={remainingCount} />
+              </View>
+            )}
           </View>
         </View>
       </Touchable>

@@ -9,6 +9,11 @@ import { t } from '@/lib/i18n';
 import { getTimeZoneCity } from '@/lib/time/time-zones';
 import type { SegmentFormValues } from '@/lib/travel/segment-form';
 
+type TimingFieldProps = {
+  label: string;
+  onValueChange?: (value: string, previousValue: string) => void;
+};
+
 export function StartField({ label }: { label: string }): ReactNode {
   const { control } = useFormContext<SegmentFormValues>();
   const { startDate } = useEventData().event;
@@ -22,7 +27,7 @@ export function StartField({ label }: { label: string }): ReactNode {
   );
 }
 
-export function EndField({ label }: { label: string }): ReactNode {
+export function EndField(props: TimingFieldProps): ReactNode {
   const { control } = useFormContext<SegmentFormValues>();
   const { startDate } = useEventData().event;
   const start = useWatch({ control, name: 'start' });
@@ -31,25 +36,20 @@ export function EndField({ label }: { label: string }): ReactNode {
       isOptional
       control={control}
       name="end"
-      label={label}
+      {...props}
       suggestedValue={start || `${startDate}T12:00`}
     />
   );
 }
 
-export function ZoneField({
-  name,
-  label,
-}: {
-  name: 'startTimeZone' | 'endTimeZone';
-  label: string;
-}): ReactNode {
+export function ZoneField(
+  props: TimingFieldProps & { name: 'startTimeZone' | 'endTimeZone' }
+): ReactNode {
   const { control } = useFormContext<SegmentFormValues>();
   return (
     <SelectField
       control={control}
-      name={name}
-      label={label}
+      {...props}
       source={TIME_ZONE_SOURCE}
       formatValue={getTimeZoneCity}
     />

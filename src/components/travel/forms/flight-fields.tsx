@@ -3,8 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { FieldRow, SectionHeader, Text, TextField } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { getTimePart } from '@/lib/time/local-time';
 import { findAirport } from '@/lib/travel/airports';
 import type { SegmentFormValues } from '@/lib/travel/segment-form';
+import { resolveOvernightArrival } from '@/lib/travel/suggestions';
 
 import { ConfirmationField, EndField, StartField, ZoneField } from './common-fields';
 
@@ -61,7 +63,14 @@ function AirportFields({ end }: { end: keyof typeof FIELD_NAMES }): ReactNode {
 }
 
 export function FlightFields(): ReactNode {
-  const { control } = useFormContext<SegmentFormValues>();
+  const { control, getValues, setValue } = useFormContext<SegmentFormValues>();
+
+  /** Applies only when the time changed, so that picking a date has no side effect. */
+  function adjustArrivalDate(end: string, previousEnd: string): void {
+    if (getTimePart(end) === getTimePart(previousEnd || getValues('start'))) return;
+    setValue('end', resolveOvernightArrival(getValues()), { shouldValidate: true });
+  }
+
   return (
     <>
       <FieldRow>
@@ -82,7 +91,7 @@ export function FlightFields(): ReactNode {
       <StartField label={t('travel.departs')} />
       <ZoneField name="startTimeZone" label={t('travel.form.departure.zone')} />
       <AirportFields end="arrival" />
-      <EndField label={t('travel.arrives')} />
+      <EndField label={t('travel.arrives')} onValueChange={adjustArrivalDate} />
       <ZoneField name="endTimeZone" label={t('travel.form.arrival.zone')} />
       <Text variant="caption">{t('travel.form.localTimesHint')}</Text>
       <SectionHeader title={t('travel.form.booking')} />

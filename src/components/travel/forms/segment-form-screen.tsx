@@ -11,12 +11,11 @@ import { RecordRoute } from '@/components/shared/routing';
 import { FormScreen, NotFoundScreen } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import {
-  buildConnection,
   createSegmentFormSchema,
   type SegmentType,
-  suggestHotelStay,
   toSegmentFormValues,
 } from '@/lib/travel/segment-form';
+import { buildConnection, suggestTimes } from '@/lib/travel/suggestions';
 import { SEGMENT_TYPES, type TravelSegment } from '@/types/travel';
 
 import { FlightFields } from './flight-fields';
@@ -75,9 +74,7 @@ export function NewSegmentScreen(): ReactNode {
   const params = useLocalSearchParams<{ type: string }>();
   const type = SEGMENT_TYPES.find((name) => name === params.type);
   if (!type) return <NotFoundScreen />;
-  return (
-    <SegmentForm type={type} prefill={type === 'hotel' ? suggestHotelStay(event) : undefined} />
-  );
+  return <SegmentForm type={type} prefill={suggestTimes(type, event)} />;
 }
 
 export function EditSegmentScreen(): ReactNode {

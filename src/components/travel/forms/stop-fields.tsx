@@ -33,7 +33,12 @@ export function HotelFields(): ReactNode {
 }
 
 export function CarFields(): ReactNode {
-  const { control } = useFormContext<SegmentFormValues>();
+  const { control, getValues, setValue } = useFormContext<SegmentFormValues>();
+
+  function syncDropOffZone(pickupZone: string, previousPickupZone: string): void {
+    if (getValues('endTimeZone') === previousPickupZone) setValue('endTimeZone', pickupZone);
+  }
+
   return (
     <>
       <TextField
@@ -45,7 +50,11 @@ export function CarFields(): ReactNode {
       <SectionHeader title={t('travel.car.start')} />
       <AddressField control={control} name="origin" label={t('travel.form.pickupPlace')} />
       <StartField label={t('travel.form.pickupTime')} />
-      <ZoneField name="startTimeZone" label={t('travel.form.pickupZone')} />
+      <ZoneField
+        name="startTimeZone"
+        label={t('travel.form.pickupZone')}
+        onValueChange={syncDropOffZone}
+      />
       <SectionHeader title={t('travel.car.end')} />
       <AddressField
         control={control}

@@ -40,7 +40,8 @@ function LayoverBanner({
   departure: TravelSegment;
 }): ReactNode {
   if (!arrival) return null;
-  const { minuteCount = -1, warnings } = assessLayover(arrival, departure);
+  const { minuteCount, warnings } = assessLayover(arrival, departure);
+  const hasDuration = minuteCount !== undefined && minuteCount >= 0;
   const labels =
     warnings.length > 0
       ? warnings.map((warning) => t(`travel.layover.${warning}`))
@@ -49,7 +50,7 @@ function LayoverBanner({
     <Banner
       icon={TimerIcon}
       tone={warnings.length > 0 ? 'warning' : 'neutral'}
-      title={joinDetails([...labels, minuteCount >= 0 && formatDuration(minuteCount)])}
+      title={joinDetails([...labels, hasDuration && formatDuration(minuteCount)])}
     />
   );
 }

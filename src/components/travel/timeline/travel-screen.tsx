@@ -1,12 +1,15 @@
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
+import { useServices } from '@/api/app-provider';
 import { useEventData } from '@/api/events/current-event';
 import { useTimeFormat } from '@/api/use-formats';
+import { useToday } from '@/api/use-now';
 import { openEventScreen } from '@/components/shared/routing';
 import {
   ActionSheet,
+  Badge,
   Button,
   EmptyState,
   IconTile,
@@ -16,7 +19,7 @@ import {
   useDisclosure,
 } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { buildTimeline, type TimelineEntry } from '@/lib/travel/timeline';
+import { buildTimeline, type TimelineDay, type TimelineEntry } from '@/lib/travel/timeline';
 import { SEGMENT_TYPES } from '@/types/travel';
 
 import { SEGMENT_STYLES } from '../segment-styles';
@@ -38,9 +41,44 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   );
 }
 
+/** Opens at the first day that has not passed where the traveler is. */
+function Timeline({ days, addButton }: { days: TimelineDay[]; addButton: ReactNode }): ReactNode {
+  const time = useTimeFormat();
+  const today = useToday(useServices().clock.getTimeZone());
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+  const currentDayIndex = days.findIndex(({ date }) => date >= today);
+
+  function scrollToCurrentDay({ nativeEvent }: LayoutChangeEvent): void {
+    if (!hasScrolledRef.current)
+      scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    hasScrolledRef.current = true;
+  }
+
+  return (
+    <ScreenScrollView ref={scrollViewRef}>
+      {days.map(({ date, entries }, dayIndex) => (
+        <View
+          key={dayIndex}
+          className="gap-3"
+          onLayout={dayIndex === currentDayIndex ? scrollToCurrentDay : undefined}
+        >
+          <SectionHeader
+            title={time.formatDate(date, 'longWeekdayMonthDay')}
+            badge={date === today && <Badge label={t('common.today')} tone="primary" />}
+            trailing={(dayIndex === 0 || dayIndex === currentDayIndex) && addButton}
+          />
+          {entries.map((entry) => (
+            <TimelineRow key={entry.segment.id + entry.edge} entry={entry} />
+          ))}
+        </View>
+      ))}
+    </ScreenScrollView>
+  );
+}
+
 export function TravelScreen(): ReactNode {
   const { event, travelSegments } = useEventData();
-  const time = useTimeFormat();
   const menu = useDisclosure();
   const days = buildTimeline(travelSegments);
   const addButton = (
@@ -70,19 +108,7 @@ export function TravelScreen(): ReactNode {
           <Button icon={PlusIcon} label={t('travel.add')} onPress={menu.onOpen} />
         </EmptyState>
       ) : (
-        <ScreenScrollView>
-          {days.map(({ date, entries }, dayIndex) => (
-            <Fragment key={dayIndex}>
-              <SectionHeader
-                title={time.formatDate(date, 'longWeekdayMonthDay')}
-                trailing={dayIndex === 0 && addButton}
-              />
-              {entries.map((entry) => (
-                <TimelineRow key={entry.segment.id + entry.edge} entry={entry} />
-              ))}
-            </Fragment>
-          ))}
-        </ScreenScrollView>
+        <Timeline days={days} addButton={addButton} />
       )}
       <ActionSheet {...menu} title={t('travel.add')} actions={actions} />
     </ReadableColumn>

@@ -28,6 +28,7 @@ type SelectFieldProps<Values extends FieldValues> = ControlledFieldProps<Values>
   source: SelectSource;
   formatValue?: (value: string) => string;
   isLocked?: boolean;
+  onValueChange?: (value: string, previousValue: string) => void;
 };
 
 /** Looks like an input and opens a picker. */
@@ -52,7 +53,7 @@ export function FieldButton({
         variant="input"
         color={isMuted ? 'muted-foreground' : 'foreground'}
         numberOfLines={2}
-        className="flex-1"
+        className="flex-1 narrow:text-[14px]"
       >
         {valueText || placeholder}
       </Text>
@@ -67,10 +68,17 @@ export function SelectField<Values extends FieldValues>({
   source,
   formatValue = String,
   isLocked,
+  onValueChange,
   ...layout
 }: SelectFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
+
+  function changeValue(value: string): void {
+    field.onChange(value);
+    onValueChange?.(value, field.value);
+  }
+
   return (
     <Field {...layout} error={fieldState.error?.message}>
       <FieldButton
@@ -81,7 +89,7 @@ export function SelectField<Values extends FieldValues>({
         isDisabled={isLocked}
         onPress={sheet.onOpen}
       />
-      <SelectSheet {...sheet} source={source} value={field.value} onChange={field.onChange} />
+      <SelectSheet {...sheet} source={source} value={field.value} onChange={changeValue} />
     </Field>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import { t } from '@/lib/i18n';
 
 import { Button } from '../button';
 import { Text } from '../text';
+import { DOUBLE_TAP_INTERVAL_MS, TouchBlocker } from './touch-blocker';
 import { useBackHandler } from './use-back-handler';
 
 export type Confirmation = {
@@ -69,12 +70,20 @@ function ConfirmationDialog({
 
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [dialogProps, setDialogProps] = useState<DialogProps>();
+  const [isJustClosed, setIsJustClosed] = useState(false);
+
+  useEffect(() => {
+    if (!isJustClosed) return undefined;
+    const timer = setTimeout(() => setIsJustClosed(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isJustClosed]);
 
   const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
     Keyboard.dismiss();
     return new Promise((resolve) => {
       function onAnswer(isConfirmed: boolean): void {
         setDialogProps(undefined);
+        setIsJustClosed(true);
         resolve(isConfirmed);
       }
       setDialogProps({ ...confirmation, onAnswer });
@@ -87,6 +96,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
         {children}
       </View>
       {dialogProps && <ConfirmationDialog {...dialogProps} />}
+      {isJustClosed && <TouchBlocker />}
     </ConfirmationContext>
   );
 }

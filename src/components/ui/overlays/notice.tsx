@@ -11,7 +11,6 @@ import FlashMessage, {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { describeWriteError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 
 import { Button, IconButton } from '../button';
@@ -35,21 +34,6 @@ export function showNotice(message: string): void {
 
 export function showErrorNotice(message: string, action?: NoticeAction): void {
   presentNotice({ message, action, type: 'danger', duration: ERROR_DURATION_MS });
-}
-
-export function showWriteError(error: unknown): void {
-  showErrorNotice(describeWriteError(error));
-}
-
-/** Runs a synchronous write. Returns false, after showing the cause, when it throws. */
-export function attemptWrite(writeChange: () => void): boolean {
-  try {
-    writeChange();
-    return true;
-  } catch (error) {
-    showWriteError(error);
-    return false;
-  }
 }
 
 /** Fits between the header's buttons and lets touches through. */

@@ -13,7 +13,11 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-type Host = { hostName: string; setOverlayCount: Dispatch<SetStateAction<number>> };
+type Host = {
+  hostName: string;
+  hasOverlay: boolean;
+  setOverlayCount: Dispatch<SetStateAction<number>>;
+};
 
 const HostContext = createContext<Host | undefined>(undefined);
 
@@ -24,10 +28,11 @@ const HostContext = createContext<Host | undefined>(undefined);
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hostName = useId();
   const [overlayCount, setOverlayCount] = useState(0);
-  const host = useMemo(() => ({ hostName, setOverlayCount }), [hostName]);
+  const hasOverlay = overlayCount > 0;
+  const host = useMemo(() => ({ hostName, hasOverlay, setOverlayCount }), [hostName, hasOverlay]);
   return (
     <HostContext value={host}>
-      <View aria-hidden={overlayCount > 0} collapsable={false} className="flex-1">
+      <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
         {children}
       </View>
       <PortalHost name={hostName} />
@@ -35,18 +40,27 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function useHost(): Host {
+  const host = useContext(HostContext);
+  if (!host) throw new Error('useHost requires an OverlayHost ancestor');
+  return host;
+}
+
+export function useHasOverlay(): boolean {
+  return useHost().hasOverlay;
+}
+
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
   const name = useId();
-  const host = useContext(HostContext);
-  if (!host) throw new Error('Overlay requires an OverlayHost ancestor');
+  const { hostName, setOverlayCount } = useHost();
 
   useEffect(() => {
-    host.setOverlayCount((count) => count + 1);
-    return () => host.setOverlayCount((count) => count - 1);
-  }, [host]);
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
 
   return (
-    <Portal name={name} hostName={host.hostName}>
+    <Portal name={name} hostName={hostName}>
       <Fragment key={name}>{children}</Fragment>
     </Portal>
   );

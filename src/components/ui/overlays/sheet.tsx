@@ -22,6 +22,7 @@ import { IconButton } from '../button';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { Overlay, OverlayHost } from './overlay';
+import { DOUBLE_TAP_INTERVAL_MS, TouchBlocker } from './touch-blocker';
 import { useBackHandler } from './use-back-handler';
 
 export type SheetState = { isOpen: boolean; onClose: () => void };
@@ -81,7 +82,8 @@ function SheetSurface({
     <View
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
     >
       <OverlayHost>
         <BottomSheet
@@ -108,6 +110,7 @@ function SheetSurface({
           <SheetContext value={{ isOpen, onClose }}>{children}</SheetContext>
         </BottomSheet>
       </OverlayHost>
+      {!isOpen && <TouchBlocker />}
     </View>
   );
 }
@@ -122,7 +125,7 @@ export function Sheet(props: SheetProps): ReactNode {
     if (!isMounted) return undefined;
     Keyboard.dismiss();
     if (isOpen) return undefined;
-    const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
+    const timer = setTimeout(() => setIsMounted(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 
@@ -147,17 +150,33 @@ export function SheetHeader({ title, action }: SheetHeaderProps): ReactNode {
   );
 }
 
-export function SheetContent({
-  children,
-  ...header
-}: SheetHeaderProps & { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
+type SheetContentProps = SheetHeaderProps & {
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** The sheet measures only the scroll content, so the footer overlaps padding of its own height. */
+export function SheetContent({ footer, children, ...header }: SheetContentProps): ReactNode {
+  const bottomPadding = useSafeAreaInsets().bottom + 16;
+  const [footerHeight, setFooterHeight] = useState(bottomPadding);
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
-        <SheetHeader {...header} />
-        {children}
-      </View>
-    </BottomSheetScrollView>
+    <>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-3 px-4" style={{ paddingBottom: footerHeight }}>
+          <SheetHeader {...header} />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer !== undefined && (
+        <View
+          className="bg-background px-4 pt-3"
+          style={{ marginTop: -footerHeight, paddingBottom: bottomPadding }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      )}
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { t } from '@/lib/i18n';
 
+import { attemptWrite } from './attempt-write';
 import { useConfirmation } from './confirmation-dialog';
-import { attemptWrite, showNotice } from './notice';
+import { showNotice } from './notice';
 
 export type Deletion = {
   /** The text of the button that starts the deletion. */

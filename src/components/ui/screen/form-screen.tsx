@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/i18n';
 
 import { Button } from '../button';
-import { attemptWrite, showNotice } from '../overlays/notice';
+import { attemptWrite } from '../overlays/attempt-write';
+import { showNotice } from '../overlays/notice';
 import { type Deletion, useDeletion } from '../overlays/use-deletion';
 import { Text } from '../text';
 import { navigateBack } from './navigate-back';
@@ -97,6 +98,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
                 variant="secondary"
                 size="compact"
                 label={t('common.saveAndAddAnother')}
+                isDisabled={!isDirty}
                 onPress={() => submitForm(onAddAnother)}
               />
             )}

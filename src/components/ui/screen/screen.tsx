@@ -1,6 +1,6 @@
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,9 +78,13 @@ export function ScreenHeader({
   );
 }
 
-export function ScreenScrollView({ children }: ContainerProps): ReactNode {
+export function ScreenScrollView({
+  ref,
+  children,
+}: ContainerProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-3 px-4 pb-6 pt-1"
     >

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { attemptWrite } from '../overlays/notice';
+import { attemptWrite } from '../overlays/attempt-write';
 
 /** Like `attemptWrite`, but ignores calls after a success, such as a tap on a closing screen. */
 export function useSingleWrite(): typeof attemptWrite {

@@ -24,7 +24,7 @@ function PreviewRow({
         <Text
           key={index}
           className={cn(
-            'text-[8.5px] leading-3 text-foreground',
+            'text-[8.5px] leading-3 text-foreground narrow:text-[6.5px]',
             isTotal || style === 'group' || style === 'strong' ? 'font-strong' : 'font-body',
             style === 'end' ? 'text-right' : 'pr-0.5'
           )}

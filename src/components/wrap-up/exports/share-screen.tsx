@@ -38,7 +38,7 @@ export function ShareScreen(): ReactNode {
   const sheet = buildEventSheet(useReportSource(), selection.values);
   const isEmpty = sheet.sections.length === 0;
 
-  function shareSheet(): Promise<void> {
+  function shareSelection(): Promise<void> {
     return format === 'pdf'
       ? shareReportPdf(services, sheet, 'details')
       : services.sharing.shareText(renderText(sheet));
@@ -67,7 +67,7 @@ export function ShareScreen(): ReactNode {
           isDisabled={isEmpty}
           isLoading={runningTask !== undefined}
           className="flex-1"
-          onPress={() => runTask('share', shareSheet)}
+          onPress={() => runTask('share', shareSelection)}
         />
       </ScreenFooter>
     </Screen>
