@@ -8,13 +8,9 @@ import type { Services } from '@/types/services';
 import type { Settings } from '@/types/settings';
 
 import { writeEvent, writeFile } from '../fakes/files';
+import { buildEdgeCaseEvents, MISSING_ATTACHMENT_PATH } from './edge-case-events';
 import { generateEvents, LARGE_SIZE, USUAL_SIZE } from './generated-events';
-import {
-  buildEdgeCaseEvents,
-  buildSampleEvents,
-  getSampleToday,
-  MISSING_ATTACHMENT_PATH,
-} from './sample-events';
+import { buildSampleEvents, getSampleToday } from './sample-events';
 import { createSampleFile } from './sample-files';
 
 type Scenario = {

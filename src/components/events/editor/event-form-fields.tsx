@@ -14,12 +14,8 @@ import type { Place } from '@/types/services/places';
 
 const ROLE_OPTIONS = EVENT_ROLES.map((role) => ({ value: role, label: t(`events.roles.${role}`) }));
 
-export function EventFormFields({ isCurrencyLocked }: { isCurrencyLocked?: boolean }): ReactNode {
+function DateRangeFields(): ReactNode {
   const { control, getValues, setValue, trigger } = useFormContext<EventFormValues>();
-
-  function fillCity({ city }: Place): void {
-    if (city) setValue('city', city, { shouldDirty: true });
-  }
 
   /** When `startDate` exceeds `endDate`, shifts `endDate` to preserve the duration. */
   function moveEndDate(startDate: string, previousStartDate: string): void {
@@ -31,6 +27,31 @@ export function EventFormFields({ isCurrencyLocked }: { isCurrencyLocked?: boole
       );
     }
     void trigger('endDate');
+  }
+
+  return (
+    <FieldRow>
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('fields.starts')}
+        onValueChange={moveEndDate}
+      />
+      <DateField
+        control={control}
+        name="endDate"
+        label={t('fields.ends')}
+        onValueChange={() => trigger('endDate')}
+      />
+    </FieldRow>
+  );
+}
+
+export function EventFormFields({ isCurrencyLocked }: { isCurrencyLocked?: boolean }): ReactNode {
+  const { control, setValue } = useFormContext<EventFormValues>();
+
+  function fillCity({ city }: Place): void {
+    if (city) setValue('city', city, { shouldDirty: true });
   }
 
   return (
@@ -60,20 +81,7 @@ export function EventFormFields({ isCurrencyLocked }: { isCurrencyLocked?: boole
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FieldRow>
-        <DateField
-          control={control}
-          name="startDate"
-          label={t('fields.starts')}
-          onValueChange={moveEndDate}
-        />
-        <DateField
-          control={control}
-          name="endDate"
-          label={t('fields.ends')}
-          onValueChange={() => trigger('endDate')}
-        />
-      </FieldRow>
+      <DateRangeFields />
       <FieldRow>
         <SelectField
           control={control}

@@ -1,7 +1,4 @@
-import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
-import PencilIcon from 'lucide-react-native/icons/pencil';
-import TrashIcon from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, {
@@ -12,22 +9,17 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import { useApp } from '@/api/app-provider';
 import { useEventData } from '@/api/events/current-event';
-import { deleteChecklist, saveChecklist } from '@/api/plan/checklist-actions';
+import { saveChecklist } from '@/api/plan/checklist-actions';
 import { RecordRoute } from '@/components/shared/routing';
 import {
-  ActionSheet,
   attemptWrite,
   Card,
   EmptyState,
-  IconButton,
   KeyboardScreen,
-  navigateBack,
   ProgressBar,
   RowGroupItem,
   ScreenHeader,
   Text,
-  useDeletion,
-  useDisclosure,
 } from '@/components/ui';
 import { calculateProgress, listChecklistItems, moveItem } from '@/lib/checklists/checklists';
 import { t } from '@/lib/i18n';
@@ -35,50 +27,13 @@ import type { Checklist, ChecklistItem } from '@/types/plan';
 
 import { AddItemBar } from './add-item-bar';
 import { ChecklistItemRow } from './checklist-item-row';
-import { TextSheet } from './text-sheet';
+import { ChecklistMenu } from './checklist-menu';
 
 /** Without an activation distance, the scroll handler cancels a drag. */
 const DRAG_ACTIVATION_DISTANCE = 5;
 
 /** Limits the pan gesture to the handles. Elsewhere it would activate before the scroll view. */
 const DRAG_HANDLE_AREA = { right: 0, width: 68 };
-
-function ChecklistMenu({ checklist }: { checklist: Checklist }): ReactNode {
-  const app = useApp();
-  const menu = useDisclosure();
-  const renameSheet = useDisclosure();
-  const runDeletion = useDeletion();
-  const deletion = {
-    label: t('checklists.delete'),
-    title: t('common.deleteNamed', { name: checklist.title }),
-    message: t('checklists.deleteMessage'),
-    onDelete: () => deleteChecklist(app, checklist),
-  };
-
-  async function confirmDeletion(): Promise<void> {
-    if (await runDeletion(deletion)) navigateBack();
-  }
-
-  return (
-    <>
-      <IconButton icon={EllipsisIcon} label={t('common.moreActions')} onPress={menu.onOpen} />
-      <ActionSheet
-        {...menu}
-        title={checklist.title}
-        actions={[
-          { icon: PencilIcon, label: t('checklists.rename'), onPress: renameSheet.onOpen },
-          { icon: TrashIcon, color: 'error', label: deletion.label, onPress: confirmDeletion },
-        ]}
-      />
-      <TextSheet
-        {...renameSheet}
-        title={t('checklists.rename')}
-        initialText={checklist.title}
-        onSave={(title) => saveChecklist(app, { ...checklist, title })}
-      />
-    </>
-  );
-}
 
 function ProgressCard({ items }: { items: ChecklistItem[] }): ReactNode {
   const progress = calculateProgress(items);

@@ -45,6 +45,28 @@ function ComparisonRow({ label, current, restored, variant }: ComparisonRowProps
   );
 }
 
+function CountComparison({ manifest, currentCounts }: RestorePlan): ReactNode {
+  return (
+    <RowGroup>
+      <ComparisonRow
+        variant="caption"
+        label=""
+        current={t('restore.currentColumn')}
+        restored={t('restore.backupColumn')}
+      />
+      {COUNT_NAMES.map((name) => (
+        <ComparisonRow
+          key={name}
+          variant="body-strong"
+          label={t(`restore.counts.${name}`)}
+          current={currentCounts[name] ?? 0}
+          restored={manifest.counts[name] ?? 0}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function RestoreReview({
   plan,
   onConfirm,
@@ -52,7 +74,7 @@ export function RestoreReview({
   plan: RestorePlan;
   onConfirm: () => void;
 }): ReactNode {
-  const { manifest, currentCounts, unreadableEvents } = plan;
+  const { manifest, unreadableEvents } = plan;
   const requestConfirmation = useConfirmation();
   const time = useTimestampFormatter()(manifest.exportedAt);
   const missingCount = manifest.missingAttachments.length;
@@ -93,23 +115,7 @@ export function RestoreReview({
             title={t('backup.missingFiles', { count: missingCount })}
           />
         )}
-        <RowGroup>
-          <ComparisonRow
-            variant="caption"
-            label=""
-            current={t('restore.currentColumn')}
-            restored={t('restore.backupColumn')}
-          />
-          {COUNT_NAMES.map((name) => (
-            <ComparisonRow
-              key={name}
-              variant="body-strong"
-              label={t(`restore.counts.${name}`)}
-              current={currentCounts[name] ?? 0}
-              restored={manifest.counts[name] ?? 0}
-            />
-          ))}
-        </RowGroup>
+        <CountComparison {...plan} />
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('restore.action')} className="flex-1" onPress={confirmRestore} />

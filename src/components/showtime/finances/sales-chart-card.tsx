@@ -21,6 +21,23 @@ const HEADROOM_FACTOR = 1.15;
 /** A day without sales keeps a visible stub of this fraction of the tallest bar. */
 const MIN_BAR_FRACTION = 0.03;
 
+const CHART_PROPS = {
+  height: CHART_HEIGHT,
+  maxValue: 100 * HEADROOM_FACTOR,
+  spacing: BAR_GAP,
+  initialSpacing: 0,
+  endSpacing: 0,
+  barBorderRadius: 8,
+  yAxisLabelWidth: 0,
+  xAxisLabelsHeight: 0,
+  xAxisThickness: 0,
+  yAxisThickness: 0,
+  hideYAxisText: true,
+  hideRules: true,
+  disableScroll: true,
+  disablePress: true,
+};
+
 /** Scrolls horizontally when the days do not fit in `availableWidth`. */
 function DayBars({
   dayTotals,
@@ -63,21 +80,8 @@ function DayBars({
           <BarChart
             data={bars}
             width={chartWidth}
-            height={CHART_HEIGHT}
-            maxValue={100 * HEADROOM_FACTOR}
             barWidth={columnWidth - BAR_GAP}
-            spacing={BAR_GAP}
-            initialSpacing={0}
-            endSpacing={0}
-            barBorderRadius={8}
-            yAxisLabelWidth={0}
-            xAxisLabelsHeight={0}
-            xAxisThickness={0}
-            yAxisThickness={0}
-            hideYAxisText
-            hideRules
-            disableScroll
-            disablePress
+            {...CHART_PROPS}
           />
         </View>
         <View className="flex-row">
