@@ -144,6 +144,16 @@ describe('event editor', () => {
     expect(screen).toHavePathname(expectedPathname);
   });
 
+  it('deletes an event with unsaved changes without asking to discard them', async () => {
+    await renderApp('/', createServicesWith({}));
+    await pressControls(/^Harbor City/, 'Edit event');
+    await fillFields({ 'Event name': 'Draft' });
+
+    await pressControls('Delete event', 'Delete');
+
+    expect(screen.getByText('No events yet')).toBeOnTheScreen();
+  });
+
   it('creates one event after a double tap on Save', async () => {
     const services = await renderApp('/events/new');
     await fillFields({ 'Event name': 'Maple Anime Fest' });

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { t } from '@/lib/i18n';
@@ -10,7 +10,8 @@ import { useConfirmation } from '../overlays/confirmation-dialog';
  * unless `canLeave` returns true.
  */
 export function useDiscardGuard(isEnabled: boolean, canLeave: () => boolean): void {
-  const navigation = useNavigation();
+  // The screen's own dispatch adds its route key, which makes a parent stack ignore the action.
+  const navigation = useNavigationContainerRef();
   const requestConfirmation = useConfirmation();
 
   function confirmDiscard(): Promise<boolean> {
