@@ -7,7 +7,7 @@ const colors = Object.fromEntries(
 );
 
 export default {
-  content: ['./src/components/**/*.tsx'],
+  content: ['./src/components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

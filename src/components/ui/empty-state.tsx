@@ -33,13 +33,13 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center px-6 py-4"
+      contentContainerClassName="grow items-center px-6 py-4 narrow:py-1"
     >
       <View className="grow-[2]" />
       {illustration !== undefined && <View className="pb-5">{illustration}</View>}
       {icon && (
         <View
-          className="mb-5 size-[72px] items-center justify-center rounded-3xl narrow:hidden"
+          className="mb-5 size-[72px] items-center justify-center rounded-3xl narrow:mb-2 narrow:size-12 narrow:rounded-xl"
           style={{ backgroundColor }}
         >
           <Icon icon={icon} color={color} size={32} />

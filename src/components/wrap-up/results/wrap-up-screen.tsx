@@ -77,7 +77,7 @@ export function WrapUpScreen(): ReactNode {
           <Figure
             label={t('finances.saleCount')}
             value={String(settlement.saleCount)}
-            className="min-w-14"
+            className="min-w-14 narrow:min-w-0"
           />
         </TotalsCard>
         <SettlementCards settlement={settlement} />
