@@ -91,6 +91,13 @@ test('chart of one day', async ({ app }) => {
   await app.captureScreen('records-one-day-chart');
 });
 
+test('chart of ten days', async ({ app }) => {
+  await app.openPath('/events/harbor/showtime', { scenario: 'edge-cases' });
+  await app.pressControls('Finances');
+  await app.scrollToText('Expenses by category');
+  await app.captureScreen('records-ten-day-chart');
+});
+
 test('sale pad on a tablet', async ({ app, page }) => {
   await page.setViewportSize({ width: 820, height: 1180 });
   await app.openPath('/events/event-0/showtime', { scenario: 'usual' });
