@@ -1,3 +1,4 @@
+import { sortBy } from '@/lib/collections';
 import { divideHalfUp } from '@/lib/money/arithmetic';
 import { applyRate, FULL_RATE_MILLI_PERCENT } from '@/lib/money/rates';
 import type { Terms } from '@/types/event';
@@ -32,9 +33,17 @@ export type Settlement = Totals &
 
 type SettlementInput = Pick<EventData, 'event' | 'expenses'>;
 
+/** Ascending by date. */
+export function listReimbursableExpenses(expenses: readonly Expense[]): Expense[] {
+  return sortBy(
+    expenses.filter(({ reimbursable }) => reimbursable),
+    ({ date }) => date
+  );
+}
+
 /** An expense that the organizer pays back counts as a term. */
 export function hasTerms({ event, expenses }: SettlementInput): boolean {
-  return event.terms !== undefined || expenses.some(({ reimbursable }) => reimbursable);
+  return event.terms !== undefined || listReimbursableExpenses(expenses).length > 0;
 }
 
 export function hasOrganizerBalance({ organizerTotalMinor, receivedMinor }: Settlement): boolean {
@@ -55,9 +64,7 @@ function calculateOrganizerBalance(
   } = terms;
   const shortfallMinor = Math.max(0, guaranteeMinor - grossMinor);
   const perDiemTotalMinor = perDiemMinor * perDiemDayCount;
-  const reimbursableExpensesMinor = sumExpenses(
-    expenses.filter(({ reimbursable }) => reimbursable)
-  );
+  const reimbursableExpensesMinor = sumExpenses(listReimbursableExpenses(expenses));
   const organizerTotalMinor =
     appearanceFeeMinor + shortfallMinor + perDiemTotalMinor + reimbursableExpensesMinor;
   return {

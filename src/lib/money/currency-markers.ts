@@ -2,7 +2,6 @@ import { CURRENCIES } from './currencies';
 
 /** The currencies that each symbol or abbreviation can stand for. Keys are uppercase. */
 const CURRENCY_PATTERNS_BY_MARKER = new Map([
-  ...CURRENCIES.map(({ code }): [string, RegExp] => [code, new RegExp(code)]),
   ['$', /..D|ARS|BRL|CLP|COP|CUP|DOP|MXN|UYU/],
   ['US$', /USD/],
   ['C$', /CAD|NIO/],
@@ -37,8 +36,11 @@ const CURRENCY_PATTERNS_BY_MARKER = new Map([
   ['R', /ZAR/],
 ]);
 
+const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
+
 function findCurrencyPattern(marker: string): RegExp | undefined {
-  return CURRENCY_PATTERNS_BY_MARKER.get(marker.toUpperCase().replace(/\.$/, ''));
+  const key = marker.toUpperCase().replace(/\.$/, '');
+  return CURRENCY_CODES.has(key) ? new RegExp(key) : CURRENCY_PATTERNS_BY_MARKER.get(key);
 }
 
 /** True for a code, symbol or abbreviation of any currency. The cent sign changes the unit. */

@@ -1,8 +1,10 @@
-import { sortBy } from '@/lib/collections';
-import { calculateSettlement, type Settlement } from '@/lib/finances/settlement';
+import {
+  calculateSettlement,
+  listReimbursableExpenses,
+  type Settlement,
+} from '@/lib/finances/settlement';
 import { t } from '@/lib/i18n';
 import { joinDetails } from '@/lib/text';
-import type { Expense } from '@/types/expense';
 
 import {
   formatEventSubtitle,
@@ -15,13 +17,6 @@ import { buildExpenseTable, LABEL_AMOUNT_COLUMNS } from './tables';
 
 /** Returns the base64 content of an attachment, or undefined when its file is missing. */
 type AttachmentReader = (path: string) => string | undefined;
-
-function listReimbursableExpenses({ data }: ReportSource): Expense[] {
-  return sortBy(
-    data.expenses.filter(({ reimbursable }) => reimbursable),
-    ({ date }) => date
-  );
-}
 
 function buildBalanceTable(
   { data, money: { formatAmount } }: ReportSource,
@@ -78,7 +73,11 @@ export function buildSettlementStatement(source: ReportSource): Report<TableSect
   const settlement = calculateSettlement(source.data, source.sales);
   const detailTables = [
     buildGuaranteeTable(source, settlement),
-    buildExpenseTable(source, t('statement.reimbursable'), listReimbursableExpenses(source)),
+    buildExpenseTable(
+      source,
+      t('statement.reimbursable'),
+      listReimbursableExpenses(source.data.expenses)
+    ),
   ];
   return {
     label: t('statement.title'),
@@ -93,7 +92,7 @@ export function buildStatementWithReceipts(
   readAttachment: AttachmentReader
 ): Report {
   const statement = buildSettlementStatement(source);
-  const images = listReimbursableExpenses(source).flatMap(
+  const images = listReimbursableExpenses(source.data.expenses).flatMap(
     ({ receiptUri, date, note, amountMinor }) => {
       const jpegBase64 = receiptUri && readAttachment(receiptUri);
       const caption = joinDetails([

@@ -2,7 +2,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useEventData } from '@/api/events/current-event';
-import { useNowMs, useToday } from '@/api/use-now';
+import { useNowMs } from '@/api/use-now';
 import { CopyFromEventButton } from '@/components/shared/copy-from-event-button';
 import { openEventScreen } from '@/components/shared/routing';
 import {
@@ -20,6 +20,7 @@ import { COPY_PARTS } from '@/lib/events/reusable-records';
 import { t } from '@/lib/i18n';
 import { buildScheduleEntries, selectOverviewEntries } from '@/lib/schedule/schedule';
 import { getDatePart } from '@/lib/time/local-time';
+import { toLocalDate } from '@/lib/time/zoned-time';
 
 import { ScheduleRow } from '../schedule/schedule-row';
 import { SectionTiles } from './section-tiles';
@@ -27,8 +28,9 @@ import { VenueCard } from './venue-card';
 
 function ScheduleSummary(): ReactNode {
   const { event, scheduleItems } = useEventData();
-  const today = useToday(event.timeZone);
-  const entries = selectOverviewEntries(buildScheduleEntries(scheduleItems, useNowMs()));
+  const nowMs = useNowMs();
+  const today = toLocalDate(nowMs, event.timeZone);
+  const entries = selectOverviewEntries(buildScheduleEntries(scheduleItems, nowMs));
 
   if (scheduleItems.length === 0) {
     return (

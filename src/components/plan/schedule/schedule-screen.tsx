@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useEventData } from '@/api/events/current-event';
 import { useTimeFormat } from '@/api/use-formats';
-import { useNowMs, useToday } from '@/api/use-now';
+import { useNowMs } from '@/api/use-now';
 import { openEventScreen } from '@/components/shared/routing';
 import { Badge, Icon, RowGroup, SectionHeader, Text } from '@/components/ui';
 import { groupBy } from '@/lib/collections';
@@ -12,6 +12,7 @@ import { describeEventZone } from '@/lib/events/zone-label';
 import { t } from '@/lib/i18n';
 import { buildScheduleEntries } from '@/lib/schedule/schedule';
 import { getDatePart } from '@/lib/time/local-time';
+import { toLocalDate } from '@/lib/time/zoned-time';
 
 import { SectionScreen } from '../section-screen';
 import { ScheduleRow } from './schedule-row';
@@ -19,8 +20,9 @@ import { ScheduleRow } from './schedule-row';
 export function ScheduleScreen(): ReactNode {
   const { event, scheduleItems } = useEventData();
   const time = useTimeFormat();
-  const today = useToday(event.timeZone);
-  const entriesByDate = groupBy(buildScheduleEntries(scheduleItems, useNowMs()), ({ item }) =>
+  const nowMs = useNowMs();
+  const today = toLocalDate(nowMs, event.timeZone);
+  const entriesByDate = groupBy(buildScheduleEntries(scheduleItems, nowMs), ({ item }) =>
     getDatePart(item.start)
   );
 

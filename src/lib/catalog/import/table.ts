@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { sortBy } from '@/lib/collections';
 
-import { matchProductColumns } from './columns';
+import { findColumnIndex } from './columns';
 import { CatalogImportError } from './error';
 
 /** `rowNumber` is one-based and counts blank rows, as a spreadsheet does. */
@@ -20,8 +20,9 @@ const SAMPLE_LENGTH = 100_000;
 const MAX_ROW_COUNT = 50_000;
 
 function hasRequiredHeaders(cells: readonly string[]): boolean {
-  const { name, price } = matchProductColumns(cells);
-  return name !== undefined && price !== undefined;
+  return (
+    findColumnIndex(cells, 'name') !== undefined && findColumnIndex(cells, 'price') !== undefined
+  );
 }
 
 function hasMultipleValues(cells: readonly string[]): boolean {
