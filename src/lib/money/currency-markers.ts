@@ -1,8 +1,12 @@
 import { CURRENCIES } from './currencies';
 
+const DOLLAR_CODES = CURRENCIES.filter(({ name }) => name.includes('Dollar')).map(
+  ({ code }) => code
+);
+
 /** The currencies that each symbol or abbreviation can stand for. Keys are uppercase. */
 const CURRENCY_PATTERNS_BY_MARKER = new Map([
-  ['$', /..D|ARS|BRL|CLP|COP|CUP|DOP|MXN|UYU/],
+  ['$', new RegExp(`${DOLLAR_CODES.join('|')}|ARS|BRL|CLP|COP|CUP|DOP|MXN|UYU`)],
   ['US$', /USD/],
   ['C$', /CAD|NIO/],
   ['CA$', /CAD/],

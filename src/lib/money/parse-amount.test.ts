@@ -75,3 +75,12 @@ it.each(['formatInput', 'formatAmount'])('reads back the output of %s', (formatN
     )
   );
 });
+
+it.each([
+  ['CAD', 500],
+  ['MXN', 500],
+  ['AED', null],
+  ['VND', null],
+])('reads "$5" in %s as %p', (currency, expected) => {
+  expect(parseAmount('$5', currency, 'en-US')).toBe(expected);
+});
